@@ -1,0 +1,102 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+const i18nextPlugin = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+const TEST_FILES = ['**/__tests__/**'];
+
+const DEV_IMPORTS = { group: ['**/dev/**'], message: 'src/ must not import dev/.' };
+
+const PHONE_ONLY_IMPORTS = {
+  group: [
+    '**/modules/**',
+    ...[
+      'expo-calendar',
+      'expo-contacts',
+      'expo-file-system',
+      'expo-intent-launcher',
+      'expo-local-authentication',
+      'expo-media-library',
+      'expo-screen-capture',
+      'expo-secure-store',
+      'expo-sharing',
+      'expo-widgets',
+      'react-native-quick-crypto',
+      'react-native-share',
+      'react-native-vision-camera',
+    ].flatMap((name) => [name, `${name}/*`]),
+  ],
+  message: 'Only src/platform/ may import a phone-only library.',
+};
+
+const UI_IMPORTS = {
+  group: ['@/app/*', '@/components/*', '@/hooks/*', '@/contexts/*'],
+  message: 'Imports point down: this layer must not import routes, components, hooks or contexts.',
+};
+
+const USE_CASE_IMPORTS = {
+  group: ['@/services/*', '@/store/*'],
+  message: 'Imports point down: this layer must not import services or stores.',
+};
+
+const IMPURE_IMPORTS = {
+  regex: '^(react($|-)|expo($|-)|@expo/|@/(?!domain/|constants/))',
+  message: 'domain/ is pure TypeScript and imports only domain/ and constants/.',
+};
+
+function restrictImports(files, patterns) {
+  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', '**/expo-env.d.ts'] },
+  expoConfig,
+  prettierConfig,
+  {
+    rules: {
+      // TypeScript and the bundlers report these errors without parsing every dependency again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  restrictImports(['index.tsx', 'src/**'], [DEV_IMPORTS, PHONE_ONLY_IMPORTS]),
+  restrictImports(['src/platform/**'], [DEV_IMPORTS]),
+  restrictImports(['src/{services,store}/**'], [DEV_IMPORTS, PHONE_ONLY_IMPORTS, UI_IMPORTS]),
+  restrictImports(
+    ['src/{database,security,imaging}/**'],
+    [DEV_IMPORTS, PHONE_ONLY_IMPORTS, UI_IMPORTS, USE_CASE_IMPORTS],
+  ),
+  restrictImports(['src/domain/**'], [DEV_IMPORTS, IMPURE_IMPORTS]),
+  {
+    files: ['src/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next: i18nextPlugin },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'aria-label',
+              'accessibility(Label|Hint)',
+              'label',
+              'message',
+              'placeholder',
+              '(sub)?title',
+            ],
+          },
+        },
+      ],
+    },
+  },
+]);
