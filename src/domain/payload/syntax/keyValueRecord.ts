@@ -1,0 +1,29 @@
+import { splitOnce, splitUnescaped } from '@/domain/text/splitText';
+
+/** The `KEY:value;` fields of WIFI, MECARD, MATMSG and MEBKM, in input order. Keys are upper case. */
+export type KeyValueRecord = { key: string; escapedValue: string }[];
+
+export function parseKeyValueRecord(body: string): KeyValueRecord {
+  return splitUnescaped(body, ';')
+    .filter((field) => field.includes(':'))
+    .map((field) => {
+      const [key, escapedValue] = splitOnce(field, ':');
+      return { key: key.trim().toUpperCase(), escapedValue };
+    });
+}
+
+export function unescapeRecordValue(escapedValue: string): string {
+  return escapedValue.replace(/\\([^])/g, '$1');
+}
+
+/** Returns the non-empty values of `keys`, still escaped. */
+export function getEscapedValues(record: KeyValueRecord, ...keys: string[]): string[] {
+  return record
+    .filter((field) => field.escapedValue && keys.includes(field.key))
+    .map((field) => field.escapedValue);
+}
+
+/** Returns the first non-empty value of `keys`, or an empty string. */
+export function getRecordValue(record: KeyValueRecord, ...keys: string[]): string {
+  return unescapeRecordValue(getEscapedValues(record, ...keys)[0] ?? '');
+}
