@@ -1,0 +1,13 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+  android:description="@string/entry_widget_description"
+  android:initialLayout="@layout/entry_widget"
+  android:minHeight="40dp"
+  android:minResizeWidth="40dp"
+  android:minWidth="250dp"
+  android:previewImage="@drawable/entry_widget_preview"
+  android:previewLayout="@layout/entry_widget"
+  android:resizeMode="horizontal"
+  android:targetCellHeight="1"
+  android:targetCellWidth="4"
+  android:updatePeriodMillis="0"
+  android:widgetCategory="home_screen" />
