@@ -1,0 +1,5 @@
+import type { AdServices } from '@/platform/ads/types';
+
+export function createDevAdServices(): AdServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CaptureServices } from '@/platform/capture/types';
+
+export function createBrowserCaptureServices(): CaptureServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DecodingServices } from '@/platform/decoding/types';
+
+export function createBrowserDecodingServices(): DecodingServices {
+  return {};
+}

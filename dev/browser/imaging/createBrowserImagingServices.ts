@@ -1,0 +1,5 @@
+import type { ImagingServices } from '@/platform/imaging/types';
+
+export function createBrowserImagingServices(): ImagingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '@/platform/sharing/types';
+
+export function createBrowserSharingServices(): SharingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VaultServices } from '@/platform/vault/types';
+
+export function createBrowserVaultServices(): VaultServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+const createMetroConfig = require('../scripts/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [require('node:path').dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

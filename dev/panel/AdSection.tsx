@@ -1,0 +1,3 @@
+export function AdSection() {
+  return null;
+}

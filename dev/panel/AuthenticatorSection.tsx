@@ -1,0 +1,3 @@
+export function AuthenticatorSection() {
+  return null;
+}

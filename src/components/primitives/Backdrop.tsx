@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+/** The area around a sheet or dialog. Assistive technology uses the overlay's own close button instead. */
+export function Backdrop({ onPress, isDimmed = true }: { onPress?(): void; isDimmed?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.scrim }]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function VaultHost() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AdServices } from './types';
+
+export function createDeviceAdServices(): AdServices {
+  return {};
+}

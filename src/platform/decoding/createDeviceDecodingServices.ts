@@ -1,0 +1,5 @@
+import type { DecodingServices } from './types';
+
+export function createDeviceDecodingServices(): DecodingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImagingServices } from './types';
+
+export function createDeviceImagingServices(): ImagingServices {
+  return {};
+}

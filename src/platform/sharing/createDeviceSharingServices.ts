@@ -1,0 +1,5 @@
+import type { SharingServices } from './types';
+
+export function createDeviceSharingServices(): SharingServices {
+  return {};
+}

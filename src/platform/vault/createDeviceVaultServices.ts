@@ -1,0 +1,5 @@
+import type { VaultServices } from './types';
+
+export function createDeviceVaultServices(): VaultServices {
+  return {};
+}
