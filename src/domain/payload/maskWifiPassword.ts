@@ -4,7 +4,7 @@ import { splitUnescaped } from '@/domain/text/splitText';
 export const PASSWORD_MASK = '••••••••';
 
 const WIFI_MARKER = /WIFI:|(?:^\s*|;)(?:S:|T:(?:WPA|WEP|SAE))/i;
-const PASSWORD_KEY = /(?:^|WIFI:|[\r\n,;])[^\S\r\n]*P\s*:/i;
+const PASSWORD_KEY = /(?:^|WIFI:|[\s,;])P(?:ASS(?:WORD)?|WD)?\s*:/i;
 const FIELD_KEY = /^\s*(?:[STHEAIRK]|PH2)\s*:/i;
 
 /** Replaces each Wi-Fi password in `value` by bullets, also when the value is too malformed to parse. */
