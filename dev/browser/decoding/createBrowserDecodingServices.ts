@@ -1,5 +1,7 @@
 import type { DecodingServices } from '@/platform/decoding/types';
 
+import { browserImageDecoder } from './browserImageDecoder';
+
 export function createBrowserDecodingServices(): DecodingServices {
-  return {};
+  return { imageDecoder: browserImageDecoder };
 }

@@ -1,5 +1,6 @@
+import { deviceImageDecoder } from './deviceImageDecoder';
 import type { DecodingServices } from './types';
 
 export function createDeviceDecodingServices(): DecodingServices {
-  return {};
+  return { imageDecoder: deviceImageDecoder };
 }
