@@ -1,1 +1,37 @@
-export interface SharingServices {}
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { StoragePath } from '../files/types';
+
+/** A temporary file whose last path segment is the name that the receiver sees. */
+export interface StagedFile {
+  path: StoragePath;
+  mimeType: string;
+}
+
+export interface ShareSheetOptions {
+  /** Mail apps use it as the subject. */
+  title?: string;
+  /** The view that the popover points at on iPad. Without one, the popover is centred. */
+  anchor?: RefObject<View | null>;
+}
+
+export interface CompanionApp {
+  /** Resolves to false when the app is not installed. */
+  sendImages(files: StagedFile[], title: string): Promise<boolean>;
+  openStorePage(): Promise<void>;
+}
+
+export interface SharingServices {
+  gallery: {
+    /** Prompts only where the system needs a permission. Resolves to false when it is refused. */
+    requestWriteAccess(): Promise<boolean>;
+    /** Never replaces an image of the same name. */
+    saveImage(file: StagedFile): Promise<void>;
+    openPermissionSettings(): Promise<void>;
+  };
+  /** Resolves when the sheet closes. The system does not reliably report whether anything was sent. */
+  openShareSheet(files: StagedFile[], options: ShareSheetOptions): Promise<void>;
+  /** Null where the system cannot address one app. */
+  companionApp: CompanionApp | null;
+}
