@@ -1,5 +1,31 @@
-export function runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
-  return task();
+/** A call that opens another app can settle up to this long before Scanwren loses the foreground. */
+const HANDOFF_WINDOW_MS = 3000;
+
+let pendingTaskCount = 0;
+let lastTaskEndTime = -Infinity;
+let lastExternalLaunchTime = -Infinity;
+
+/** Runs a `task` that opens system UI or another app. The return from it shows no interstitial. */
+export async function runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
+  pendingTaskCount += 1;
+  try {
+    return await task();
+  } finally {
+    pendingTaskCount -= 1;
+    lastTaskEndTime = performance.now();
+  }
 }
 
-export function markExternalLaunch(): void {}
+/** Records that a widget, tile, link or shared image opened the app. That return shows no interstitial. */
+export function markExternalLaunch(): void {
+  lastExternalLaunchTime = performance.now();
+}
+
+/** `departureTime` is the `performance.now()` at which the app lost the foreground. */
+export function hasOpenedSystemUi(departureTime: number): boolean {
+  return pendingTaskCount > 0 || lastTaskEndTime >= departureTime - HANDOFF_WINDOW_MS;
+}
+
+export function hasExternalLaunchSince(departureTime: number): boolean {
+  return lastExternalLaunchTime >= departureTime;
+}

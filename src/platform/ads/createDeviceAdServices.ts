@@ -1,5 +1,7 @@
+import { noOpAdProvider } from './noOpAdProvider';
+import { subscribeToConnectivity } from './subscribeToConnectivity';
 import type { AdServices } from './types';
 
 export function createDeviceAdServices(): AdServices {
-  return {};
+  return { adProvider: noOpAdProvider, subscribeToConnectivity };
 }
