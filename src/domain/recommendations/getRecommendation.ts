@@ -1,6 +1,6 @@
+import { normalizeSearchText } from '@/domain/normalizeSearchText';
 import { maskWifiPassword } from '@/domain/payload/maskWifiPassword';
 import type { ParsedPayload } from '@/domain/payload/types';
-import { foldSearchText } from '@/domain/text/foldSearchText';
 
 import catalog from './catalog.json';
 
@@ -33,7 +33,7 @@ function getCodeSearch(code: string): ProductSearch {
 
 /** Separates words by one space. Chinese has no spaces, so each Han character counts as a word. */
 function normalizeWords(text: string): string {
-  return foldSearchText(text).replace(HAN_CHARACTERS, ' $& ').replace(WORD_SEPARATORS, ' ').trim();
+  return normalizeSearchText(text).replace(HAN_CHARACTERS, ' $& ').replace(WORD_SEPARATORS, ' ').trim();
 }
 
 function findKeywordSearch(text: string): ProductSearch | null {
