@@ -1,5 +1,5 @@
-/** A call that opens another app can settle up to this long before Scanwren loses the foreground. */
-const HANDOFF_WINDOW_MS = 3000;
+/** A call can settle, or a link arrive, up to this long before the app state change that it causes. */
+const HANDOFF_WINDOW_MS = 2000;
 
 let pendingTaskCount = 0;
 let lastTaskEndTime = -Infinity;
@@ -26,6 +26,6 @@ export function hasOpenedSystemUi(departureTime: number): boolean {
   return pendingTaskCount > 0 || lastTaskEndTime >= departureTime - HANDOFF_WINDOW_MS;
 }
 
-export function hasExternalLaunchSince(departureTime: number): boolean {
-  return lastExternalLaunchTime >= departureTime;
+export function hasExternalLaunch(departureTime: number): boolean {
+  return lastExternalLaunchTime >= departureTime - HANDOFF_WINDOW_MS;
 }

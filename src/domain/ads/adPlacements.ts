@@ -1,7 +1,7 @@
 export const BANNER_SLOTS = ['result', 'history', 'documents'] as const;
 export type BannerSlot = (typeof BANNER_SLOTS)[number];
 
-type AdPlacement = BannerSlot | 'interstitial';
+export type AdPlacement = BannerSlot | 'interstitial';
 
 /** `vault` is the vault's lock shown above another route. */
 export type InterstitialBlocker = 'resultSheet' | 'batch' | 'export' | 'vault';
