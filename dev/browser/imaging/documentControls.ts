@@ -1,0 +1,3 @@
+export { addPage } from '@/services/documents/addPage';
+export { createDocument, loadDocument } from '@/services/documents/documents';
+export { getRenderedPage } from '@/services/documents/pageImages';

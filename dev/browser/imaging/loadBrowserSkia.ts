@@ -1,0 +1,11 @@
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import initializeCanvasKit from 'canvaskit-wasm/full';
+
+import type { SkiaApi } from '@/imaging/skia';
+
+let skiaPromise: Promise<SkiaApi> | undefined;
+
+/** Loads only the drawing API, because the package's entry point needs a DOM, which a worker lacks. */
+export function loadBrowserSkia(wasmUrl: string): Promise<SkiaApi> {
+  return (skiaPromise ??= initializeCanvasKit({ locateFile: () => wasmUrl }).then(JsiSkApi));
+}

@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { MAX_PAGE_LONG_SIDE } from '@/domain/documents/limits';
+import { supportsTransparency } from '@/domain/documents/photoBytes';
+import type { EncodedImage } from '@/imaging/page/pageTasks';
+
+import { deviceFileStore } from '../files/deviceFileStore';
+import { ORIGINAL_QUALITY } from './types';
+
+/** Android's JPEG encoder turns transparent pixels black, so such images stay PNG until Skia draws them on white. */
+function selectFormat(uri: string): SaveFormat {
+  const handle = new File(uri).open();
+  try {
+    return supportsTransparency(handle.readBytes(8)) ? SaveFormat.PNG : SaveFormat.JPEG;
+  } finally {
+    handle.close();
+  }
+}
+
+async function encodeImage(source: ImageRef, format: SaveFormat): Promise<EncodedImage> {
+  const context = ImageManipulator.manipulate(source);
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri, width, height } = await image
+    .saveAsync({ format, compress: ORIGINAL_QUALITY })
+    .finally(() => image.release());
+  const bytes = await deviceFileStore
+    .readExternalFile(uri)
+    .finally(() => deviceFileStore.deleteExternalFile(uri));
+  return { bytes, width, height };
+}
+
+export async function normalizeDevicePhoto(uri: string): Promise<EncodedImage | null> {
+  const format = selectFormat(uri);
+  // expo-image subsamples while it decodes; the manipulator alone would allocate 200 MB for a 50 MP photo.
+  const source = await Image.loadAsync(
+    { uri },
+    { maxWidth: MAX_PAGE_LONG_SIDE, maxHeight: MAX_PAGE_LONG_SIDE },
+  ).catch(() => null);
+  try {
+    return source && (await encodeImage(source, format));
+  } finally {
+    source?.release();
+    // loadAsync always writes to the disk cache, where a copy would outlive a deleted or incognito page.
+    await Image.clearDiskCache();
+  }
+}
