@@ -1,5 +1,7 @@
+/** `sequence` orders scans with equal timestamps. AUTOINCREMENT keeps a deleted row's number free for Undo. */
 export const CREATE_SCANS = `
 CREATE TABLE scans (
+  sequence INTEGER PRIMARY KEY AUTOINCREMENT,
   id TEXT NOT NULL UNIQUE,
   value TEXT NOT NULL,
   format TEXT NOT NULL,
@@ -7,6 +9,8 @@ CREATE TABLE scans (
   category TEXT NOT NULL,
   starred INTEGER NOT NULL,
   source TEXT NOT NULL,
-  created_at TEXT NOT NULL
+  created_at TEXT NOT NULL,
+  search_text TEXT NOT NULL
 );
+CREATE INDEX scans_by_time ON scans (created_at, sequence, category, starred, search_text);
 `;

@@ -4,7 +4,7 @@ import type { ScanRecord } from '@/domain/scan';
 import { incrementScanRevision } from '@/store/scanRevisionStore';
 
 export async function saveScans(database: Database, records: readonly ScanRecord[]): Promise<void> {
-  await database.runTransaction((transaction) => insertScans(transaction, records));
+  await insertScans(database, records);
   incrementScanRevision();
 }
 
