@@ -1,3 +1,13 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { startAutoLock } from '@/services/vault/autoLock';
+import { useIsVaultPromptOpen } from '@/store/vaultStore';
+
+import { VaultPrompt } from './VaultPrompt';
+
 export function VaultHost() {
-  return null;
+  const services = useServices();
+  useEffect(() => startAutoLock(services), [services]);
+  return useIsVaultPromptOpen() ? <VaultPrompt /> : null;
 }
