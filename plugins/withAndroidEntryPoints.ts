@@ -2,6 +2,7 @@ import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withStringsXml }
 
 import { ENTRY_ACTIONS, getEntryLink } from '../src/domain/entryPoints/entryActions';
 import { MODULE_PACKAGE, renderEntryResources } from './android/entryResources';
+import { withLaunchIntentReset } from './android/withLaunchIntentReset';
 import { getResourceName, NATIVE_STRINGS } from './nativeStrings';
 import { withNativeFiles } from './withNativeFiles';
 
@@ -73,7 +74,7 @@ const withAndroidEntryPoints: ConfigPlugin<{ applicationId: string }> = (config,
     return modConfig;
   });
 
-  return withNativeFiles(config, {
+  return withNativeFiles(withLaunchIntentReset(config), {
     platform: 'android',
     directory: 'app/src/main/res',
     contents: renderEntryResources(applicationId),

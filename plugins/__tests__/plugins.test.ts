@@ -31,6 +31,15 @@ test('the Android plugin adds its components once and keeps those of other plugi
   expect(await runMod(withAndroidEntryPoints, 'android', 'manifest', result)).toEqual(result);
 });
 
+test('the Android plugin resets a replayed launch intent before React Native reads it', async () => {
+  const result = await runMod(withAndroidEntryPoints, 'android', 'mainActivity', {
+    contents: '{\n    super.onCreate(null)\n}',
+  });
+
+  expect(result.contents).toMatch(/makeMainActivity.*super\.onCreate/s);
+  expect(await runMod(withAndroidEntryPoints, 'android', 'mainActivity', result)).toEqual(result);
+});
+
 test('the iOS plugin adds its scheme and shortcuts once', async () => {
   const result = await runMod(withIosEntryPoints, 'ios', 'infoPlist', {
     CFBundleURLTypes: [{ CFBundleURLSchemes: ['app'] }],
