@@ -25,7 +25,7 @@ export function createFakeSharingServices(files: FileStore) {
       saveImage: (stagedFile) => receiveFiles(savedFiles, [stagedFile]),
       openPermissionSettings: async () => undefined,
     },
-    openShareSheet: (stagedFiles) => receiveFiles(sharedFiles, stagedFiles),
+    openShareSheet: (stagedFiles) => receiveFiles(sharedFiles, stagedFiles).then(() => true),
     companionApp: {
       sendImages: (stagedFiles) => receiveFiles(companionFiles, stagedFiles).then(() => true),
       openStorePage: async () => undefined,

@@ -29,14 +29,17 @@ export function createBrowserSharingServices(): SharingServices {
     },
     async openShareSheet(stagedFiles, { title }) {
       const files = await Promise.all(stagedFiles.map(readStagedFile));
-      if (!navigator.canShare?.({ files })) return downloadFiles(files);
-      try {
-        await navigator.share({ files, title });
-      } catch (error) {
-        // Web Share also rejects some file types, and any call that comes long after the tap.
-        const isCancelled = error instanceof DOMException && error.name === 'AbortError';
-        if (!isCancelled) await downloadFiles(files);
+      if (navigator.canShare?.({ files })) {
+        try {
+          await navigator.share({ files, title });
+          return true;
+        } catch (error) {
+          // Web Share also rejects some file types, and any call that comes long after the tap.
+          if (error instanceof DOMException && error.name === 'AbortError') return false;
+        }
       }
+      await downloadFiles(files);
+      return true;
     },
     companionApp: {
       sendImages: async () => false,

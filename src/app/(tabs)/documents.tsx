@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { DocumentsScreen as default } from '@/components/documents/DocumentsScreen';

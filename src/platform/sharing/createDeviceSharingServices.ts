@@ -42,7 +42,7 @@ export function createDeviceSharingServices(): SharingServices {
     async openShareSheet(files, { title, anchor }) {
       const urls = files.map(getFileUri);
       const anchorTag = findNodeHandle(anchor?.current ?? null);
-      await Share.open({
+      const { success } = await Share.open({
         // On Android `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps accept than ACTION_SEND.
         ...(urls.length === 1 ? { url: urls[0] } : { urls }),
         ...(anchorTag !== null && { anchor: anchorTag }),
@@ -50,6 +50,7 @@ export function createDeviceSharingServices(): SharingServices {
         subject: title,
         failOnCancel: false,
       });
+      return success;
     },
     companionApp: Platform.OS === 'android' ? androidCompanionApp : null,
   };

@@ -30,8 +30,8 @@ export interface SharingServices {
     saveImage(file: StagedFile): Promise<void>;
     openPermissionSettings(): Promise<void>;
   };
-  /** Resolves when the sheet closes. The system does not reliably report whether anything was sent. */
-  openShareSheet(files: StagedFile[], options: ShareSheetOptions): Promise<void>;
+  /** Resolves to false when the user cancels. True means that a target was chosen, not that it delivered. */
+  openShareSheet(files: StagedFile[], options: ShareSheetOptions): Promise<boolean>;
   /** Null where the system cannot address one app. */
   companionApp: CompanionApp | null;
 }

@@ -11,6 +11,8 @@ import { type OutgoingFile, runWithTemporaryDirectory } from './temporaryFiles';
 export interface ShareOptions extends ShareSheetOptions {
   /** Aborting stops the transfer after the file that is being written. */
   signal?: AbortSignal;
+  /** Runs when every file is written, just before the other app or the share sheet opens. */
+  onStaged?(): void;
 }
 
 /**
@@ -21,7 +23,7 @@ export function stageAndSendFiles(
   { files }: Pick<AppServices, 'files'>,
   outgoingFiles: OutgoingFile[],
   sendFiles: (stagedFiles: StagedFile[]) => Promise<boolean>,
-  signal?: AbortSignal,
+  { signal, onStaged }: ShareOptions,
 ): Promise<boolean> {
   return runExclusiveTransfer(() =>
     runWithTemporaryDirectory(files, async (directory) => {
@@ -31,6 +33,7 @@ export function stageAndSendFiles(
           stagedFiles.push(await directory.stageFile(file));
           if (signal?.aborted) return false;
         }
+        onStaged?.();
         return await directory.retainWhenSent(() => runWithSystemUi(() => sendFiles(stagedFiles)));
       } catch {
         if (signal?.aborted) return false;
@@ -42,15 +45,18 @@ export function stageAndSendFiles(
   );
 }
 
-/** Opens one share sheet with `outgoingFiles`. Resolves to true when the sheet was shown and has closed. */
-export function shareFiles(
+/** Opens one share sheet with `outgoingFiles`. Never rejects. Resolves to true when the user chose a target. */
+export async function shareFiles(
   services: Pick<AppServices, 'files' | 'openShareSheet'>,
   outgoingFiles: OutgoingFile[],
-  { signal, title, anchor }: ShareOptions = {},
+  { title, anchor, ...options }: ShareOptions = {},
 ): Promise<boolean> {
+  let isTargetChosen = false;
   const openShareSheet = async (stagedFiles: StagedFile[]) => {
-    await services.openShareSheet(stagedFiles, { title, anchor });
+    isTargetChosen = await services.openShareSheet(stagedFiles, { title, anchor });
+    // Android can report a cancellation although a target is reading, so the files are kept either way.
     return true;
   };
-  return stageAndSendFiles(services, outgoingFiles, openShareSheet, signal);
+  await stageAndSendFiles(services, outgoingFiles, openShareSheet, options);
+  return isTargetChosen;
 }
