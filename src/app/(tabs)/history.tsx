@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';
