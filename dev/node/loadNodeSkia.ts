@@ -6,5 +6,8 @@ import type { SkiaApi } from '@/imaging/skia';
 let skiaPromise: Promise<SkiaApi> | undefined;
 
 export function loadNodeSkia(): Promise<SkiaApi> {
-  return (skiaPromise ??= initializeCanvasKit().then(JsiSkApi));
+  // Each build of the package declares its own, nominally distinct enums.
+  return (skiaPromise ??= initializeCanvasKit().then(
+    (canvasKit) => JsiSkApi(canvasKit) as unknown as SkiaApi,
+  ));
 }

@@ -8,6 +8,7 @@ import type {
   SkCanvas,
   Skia,
   SkImage,
+  TileMode,
 } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
@@ -21,6 +22,7 @@ export const RGBA_PIXELS: { colorType: ColorType.RGBA_8888; alphaType: AlphaType
 };
 export const LINEAR_FILTER: FilterMode.Linear = 1;
 export const NO_MIPMAP: MipmapMode.None = 0;
+export const CLAMP_TILES: TileMode.Clamp = 0;
 
 /** Owns Skia objects, whose memory the garbage collector frees late on a phone and never in a browser. */
 export interface SkiaScope {

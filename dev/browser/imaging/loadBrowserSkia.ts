@@ -7,5 +7,8 @@ let skiaPromise: Promise<SkiaApi> | undefined;
 
 /** Loads only the drawing API, because the package's entry point needs a DOM, which a worker lacks. */
 export function loadBrowserSkia(wasmUrl: string): Promise<SkiaApi> {
-  return (skiaPromise ??= initializeCanvasKit({ locateFile: () => wasmUrl }).then(JsiSkApi));
+  // Each build of the package declares its own, nominally distinct enums.
+  return (skiaPromise ??= initializeCanvasKit({ locateFile: () => wasmUrl }).then(
+    (canvasKit) => JsiSkApi(canvasKit) as unknown as SkiaApi,
+  ));
 }

@@ -26,7 +26,6 @@ export function RotatedImage({ uri, size, degrees, ...props }: RotatedImageProps
         top: (size.height - height) / 2,
         width,
         height,
-        pointerEvents: 'none',
         transform: [{ rotate: `${degrees}deg` }],
       }}
     />

@@ -13,10 +13,10 @@ import {
   type SkiaApi,
   type SkiaScope,
 } from '../skia';
-import { applyFilter } from './filters';
+import { applyFilters } from './filters';
+import { LIGHTING_LONG_SIDE } from './lighting/estimateLighting';
 import { warpPage } from './warpPage';
 
-const PREVIEW_LONG_SIDE = 900;
 const PREVIEW_QUALITY = 85;
 
 export interface OutputOptions {
@@ -67,7 +67,9 @@ function renderPage(
   const corners = edits.corners.map(
     (_, index) => edits.corners[(index + 4 - edits.rotation / 90) % 4],
   ) as Quad;
-  const page = applyFilter(scope, warpPage(scope, originalBytes, corners, outputs[0].longSide), edits.filter);
+  const [page] = applyFilters(scope, warpPage(scope, originalBytes, corners, outputs[0].longSide), [
+    edits.filter,
+  ]);
   return outputs.map(({ format, longSide, quality }) => {
     const size = limitLongSide(getImageSize(page), longSide);
     return { ...size, bytes: resizeImage(scope, page, size).encodeToBytes(IMAGE_FORMATS[format], quality) };
@@ -79,11 +81,11 @@ function renderPreviews(
   { originalBytes, corners }: PageTaskInputs['renderPreviews'],
 ): FilterPreviews {
   'worklet';
-  const page = warpPage(scope, originalBytes, corners, PREVIEW_LONG_SIDE);
-  const entries = PAGE_FILTERS.map((filter) => {
-    const base64 = applyFilter(scope, page, filter).encodeToBase64(IMAGE_FORMATS.jpeg, PREVIEW_QUALITY);
-    return [filter, `data:image/jpeg;base64,${base64}`];
-  });
+  const page = warpPage(scope, originalBytes, corners, LIGHTING_LONG_SIDE);
+  const entries = applyFilters(scope, page, PAGE_FILTERS).map((image, index) => [
+    PAGE_FILTERS[index],
+    `data:image/jpeg;base64,${image.encodeToBase64(IMAGE_FORMATS.jpeg, PREVIEW_QUALITY)}`,
+  ]);
   return { ...getImageSize(page), dataUris: Object.fromEntries(entries) };
 }
 

@@ -1,9 +1,10 @@
-import type { SkImage, TileMode } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import { limitLongSide, scaleQuad } from '@/domain/documents/pageGeometry';
 import type { Quad } from '@/domain/geometry';
 
 import {
+  CLAMP_TILES,
   decodeImage,
   drawImage,
   getImageSize,
@@ -16,7 +17,6 @@ import {
 import { estimatePageSize } from './estimatePageSize';
 import { getHomography, invertMatrix } from './homography';
 
-const CLAMP: TileMode.Clamp = 0;
 /** Below this scale, bilinear sampling drops thin strokes unless the photo is halved first. */
 const MIN_SAMPLING_SCALE = 0.5;
 
@@ -46,7 +46,15 @@ export function warpPage(
     );
     const paint = own(skia.Paint());
     paint.setShader(
-      own(photo.makeShaderOptions(CLAMP, CLAMP, LINEAR_FILTER, NO_MIPMAP, own(skia.Matrix(photoToPage)))),
+      own(
+        photo.makeShaderOptions(
+          CLAMP_TILES,
+          CLAMP_TILES,
+          LINEAR_FILTER,
+          NO_MIPMAP,
+          own(skia.Matrix(photoToPage)),
+        ),
+      ),
     );
     return drawImage(scope, size, (canvas) => canvas.drawPaint(paint));
   });
