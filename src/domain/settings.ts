@@ -33,7 +33,7 @@ const SETTING_DEFINITIONS = {
     isValid: (value: unknown) => typeof value === 'number' && value >= MIN_SOUND_VOLUME && value <= 1,
   },
   vibration: defineSwitch(true),
-  vibrationStrength: defineChoice(VIBRATION_STRENGTHS, 'light'),
+  vibrationStrength: defineChoice(VIBRATION_STRENGTHS, 'strong'),
   incognito: defineSwitch(false),
   sensitiveDetection: defineSwitch(true),
   clipboardClearSeconds: defineChoice(CLIPBOARD_CLEAR_SECONDS, 30),
