@@ -6,6 +6,8 @@ import type { AppServices, Services } from '@/platform/services';
 import { createDevServices } from './createDevServices';
 import { exposeDevControls } from './devControls';
 import { PreviewFrame } from './panel/PreviewFrame';
+import { FakeInterstitial } from './ads/FakeInterstitial';
+import { redirectSystemPath } from '@/app/+native-intent';
 
 const pendingServices = createDevServices();
 
@@ -16,13 +18,14 @@ export function DevApp() {
   useEffect(() => void pendingServices.then(setServices), []);
 
   const handleReady = useCallback((readyServices: AppServices) => {
-    exposeDevControls({ services: readyServices });
+    exposeDevControls({ services: readyServices, redirectSystemPath });
     setAppServices(readyServices);
   }, []);
 
   return (
     <PreviewFrame services={appServices}>
       {services && <App services={services} onReady={handleReady} />}
+      <FakeInterstitial />
     </PreviewFrame>
   );
 }

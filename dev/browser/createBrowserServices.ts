@@ -10,13 +10,21 @@ import { createBrowserDecodingServices } from './decoding/createBrowserDecodingS
 import { createBrowserImagingServices } from './imaging/createBrowserImagingServices';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
 import { createBrowserVaultServices } from './vault/createBrowserVaultServices';
+import { createBrowserActionServices } from './actions/createBrowserActionServices';
+import { createBrowserFeedbackServices } from './createBrowserFeedbackServices';
+import { installSampleCamera } from './sampleCamera/installSampleCamera';
+import { waitForStorageLock } from './waitForStorageLock';
 
 export async function createBrowserServices(): Promise<Omit<Services, keyof AdServices>> {
   installBarcodeDetector();
+  const [devices] = await Promise.all([navigator.mediaDevices.enumerateDevices(), waitForStorageLock()]);
+  if (!devices.some(({ kind }) => kind === 'videoinput')) installSampleCamera();
   return {
     openConnection: openSqliteConnection,
     appState: systemAppState,
     files: browserFileStore,
+    ...createBrowserActionServices(),
+    ...createBrowserFeedbackServices(),
     ...createBrowserCaptureServices(),
     ...createBrowserDecodingServices(),
     ...createBrowserImagingServices(),

@@ -10,6 +10,7 @@ import { AdSection } from './AdSection';
 import { AuthenticatorSection } from './AuthenticatorSection';
 import { SampleDocumentsSection } from './SampleDocumentsSection';
 import { SampleScansSection } from './SampleScansSection';
+import { SceneSection } from './SceneSection';
 
 export function DevPanel({ services }: { services: AppServices }) {
   return (
@@ -17,6 +18,7 @@ export function DevPanel({ services }: { services: AppServices }) {
       <ThemeProvider scheme="dark">
         <ScrollView role="complementary" aria-label="Dev panel" contentContainerStyle={styles.content}>
           <Text variant="headline">Dev panel</Text>
+          <SceneSection />
           <AdSection />
           <AuthenticatorSection />
           <SampleScansSection />

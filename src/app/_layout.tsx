@@ -5,6 +5,7 @@ import { RecoveryScreen } from '@/components/root/RecoveryScreen';
 import { RootView } from '@/components/root/RootView';
 import { VaultHost } from '@/components/vault/VaultHost';
 import { useTheme } from '@/contexts/ThemeContext';
+import { ScanResultHost } from '@/components/scanner/ScanResultHost';
 
 // A stack screen opened by a link gets the tabs beneath it, so that Back stays in the app.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -18,6 +19,7 @@ export default function RootLayout() {
   return (
     <RootView>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <ScanResultHost />
       <VaultHost />
       <AppEffects />
     </RootView>

@@ -35,6 +35,8 @@ export async function openDatabase(connection: SqlExecutor): Promise<Database> {
   await connection.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
   );
+  // A kill can leave deleted secrets in the write-ahead log.
+  await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
   const database = serializeConnection(connection);
   await migrateDatabase(database, MIGRATIONS);
   return database;

@@ -8,10 +8,20 @@ import type { FileStore } from './files/types';
 import type { ImagingServices } from './imaging/types';
 import type { SharingServices } from './sharing/types';
 import type { VaultServices } from './vault/types';
+import type { ActionServices } from './actions/types';
+import type { FeedbackServices } from './feedback/types';
 
 /** Everything that differs between a phone, the browser preview and tests. The entry point supplies it. */
 export interface Services
-  extends AdServices, CaptureServices, DecodingServices, ImagingServices, SharingServices, VaultServices {
+  extends
+    ActionServices,
+    AdServices,
+    CaptureServices,
+    FeedbackServices,
+    DecodingServices,
+    ImagingServices,
+    SharingServices,
+    VaultServices {
   openConnection(): Promise<SqlExecutor>;
   appState: AppStateSource;
   files: FileStore;

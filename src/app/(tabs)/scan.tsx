@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { ScannerScreen as default } from '@/components/scanner/ScannerScreen';

@@ -1,12 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
+import { RevealButton } from './RevealButton';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
@@ -33,7 +32,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, typography, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -71,14 +69,7 @@ export function TextField({
           }}
           style={[font, styles.input, inputProps.multiline && [styles.multiline, { lineHeight }]]}
         />
-        {isSecret && (
-          <IconButton
-            variant="plain"
-            icon={isRevealed ? 'eye-off' : 'eye'}
-            label={t(isRevealed ? 'common.hide' : 'common.reveal')}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
-        )}
+        {isSecret && <RevealButton isRevealed={isRevealed} onChange={setIsRevealed} />}
         {trailing}
       </View>
       {error ? (

@@ -8,6 +8,7 @@ import { Appearance, Platform } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useHasOverlay } from '@/store/overlayStore';
 import { useSetting } from '@/store/settingsStore';
+import { useIsVaultPromptOpen } from '@/store/vaultStore';
 
 const CAMERA_PATHNAMES = ['/scan', '/document'];
 
@@ -15,7 +16,8 @@ const CAMERA_PATHNAMES = ['/scan', '/document'];
 export function SystemBars() {
   const { isDark, colors } = useTheme();
   const preference = useSetting('theme');
-  const isCameraScreen = CAMERA_PATHNAMES.includes(usePathname());
+  const isVaultPromptOpen = useIsVaultPromptOpen();
+  const isCameraScreen = CAMERA_PATHNAMES.includes(usePathname()) && !isVaultPromptOpen;
   const hasOverlay = useHasOverlay();
 
   useEffect(() => {
