@@ -1,0 +1,5 @@
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen(
+  async () => (await import('@/components/settings/LicensesScreen')).LicensesScreen,
+);
