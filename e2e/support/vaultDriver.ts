@@ -1,3 +1,4 @@
+import { encryptBackup } from '../../src/security/backupFormat';
 import { expect } from './fixtures';
 
 export const TEST_PIN = '482915';
@@ -15,4 +16,18 @@ export async function completePinSetup(page, biometricsAnswer = 'Not now') {
   await enterPin(page);
   await enterPin(page);
   await page.getByRole('button', { name: biometricsAnswer }).click();
+}
+
+export const TEST_PASSPHRASE = 'café under the old bridge';
+
+/** Returns a backup for `app.pickFiles`. Each of `items` has `kind`, `label` and `value`. */
+export async function createBackupFile(items) {
+  const backupItems = items.map((item, index) => ({
+    id: `item-${index}`,
+    format: 'qr_code',
+    createdAt: new Date(Date.now() - index * 86_400_000).toISOString(),
+    ...item,
+  }));
+  const buffer = Buffer.from(await encryptBackup(crypto, backupItems, TEST_PASSPHRASE));
+  return { name: 'vault-2027-01-05.scanwren', mimeType: 'application/octet-stream', buffer };
 }

@@ -50,6 +50,9 @@ export interface VaultConfig extends LockoutState {
   autoLockSeconds: number;
 }
 
+export const IMPORT_OUTCOMES = ['added', 'repaired', 'unchanged'] as const;
+export type ImportCounts = Record<(typeof IMPORT_OUTCOMES)[number], number>;
+
 /** Returns `label`, with the lowest number that makes it differ from all `existingLabels` if it is taken. */
 export function createUniqueLabel(label: string, existingLabels: ReadonlySet<string | null>): string {
   let uniqueLabel = label;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { VaultConfig, VaultItemSummary } from '@/domain/vault';
+import type { ImportCounts, VaultConfig, VaultItemSummary } from '@/domain/vault';
 import type { BiometricType } from '@/platform/vault/types';
 import type { EncryptedBackup } from '@/security/backupFormat';
 import type { AesKey } from '@/security/cipher';
@@ -11,6 +11,11 @@ export interface VaultSession {
   /** Newest first. */
   items: VaultItemSummary[];
 }
+
+type ImportStep =
+  | { name: 'picked'; fileName: string; backup: EncryptedBackup }
+  | { name: 'refused'; message: string }
+  | { name: 'imported'; counts: ImportCounts };
 
 interface VaultState {
   status: 'loading' | 'unreadable' | 'keyMissing' | 'needsSetup' | 'ready';
@@ -23,8 +28,8 @@ interface VaultState {
   settleSessionRequest: ((session: VaultSession | null) => void) | null;
   isChangingPin: boolean;
   visibleScreenCount: number;
-  /** A picked backup that awaits its passphrase. It is encrypted, so it outlives a lock. */
-  pendingImport: { fileName: string; backup: EncryptedBackup } | null;
+  /** Holds nothing decrypted, so it outlives a lock and the import resumes after unlocking. */
+  importStep: ImportStep | null;
 }
 
 export const useVaultStore = create<VaultState>(() => ({
@@ -36,7 +41,7 @@ export const useVaultStore = create<VaultState>(() => ({
   settleSessionRequest: null,
   isChangingPin: false,
   visibleScreenCount: 0,
-  pendingImport: null,
+  importStep: null,
 }));
 
 export function lockVault(trigger: 'manual' | 'automatic'): void {

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/primitives/ButtonRow';
 import { Dialog } from '@/components/primitives/Dialog';
 import { TextField } from '@/components/primitives/TextField';
 import { useServices } from '@/contexts/ServicesContext';
-import { foldSearchText } from '@/domain/text/foldSearchText';
+import { normalizeSearchText } from '@/domain/normalizeSearchText';
 import { resetVault } from '@/services/vault/vaultSetup';
 
 export function ResetVaultDialog({ onClose }: { onClose(): void }) {
@@ -29,7 +29,7 @@ export function ResetVaultDialog({ onClose }: { onClose(): void }) {
         <Button
           variant="danger"
           label={t('vault.reset.confirm')}
-          disabled={foldSearchText(text.trim()) !== foldSearchText(word)}
+          disabled={normalizeSearchText(text.trim()) !== normalizeSearchText(word)}
           onPress={() => resetVault(services).then(onClose, () => setError(t('common.saveFailed')))}
         />
       </ButtonRow>

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import type { SqlExecutor } from '@/database/types';
 import { writeVaultConfig } from '@/database/vaultConfigRepository';
 import { readVaultItems } from '@/database/vaultItemRepository';
 import type { VaultItemSummary } from '@/domain/vault';
@@ -21,15 +22,12 @@ import {
   writeConfigChanges,
 } from './vaultConfig';
 
-export async function readSummaries(
-  { database }: Pick<VaultAccessServices, 'database'>,
-  key: AesKey,
-): Promise<VaultItemSummary[]> {
+export async function readSummaries(database: SqlExecutor, key: AesKey): Promise<VaultItemSummary[]> {
   return Promise.all((await readVaultItems(database)).map((item) => decryptSummary(key, item)));
 }
 
 export async function openSession(services: VaultAccessServices, key: AesKey): Promise<void> {
-  const session = { key, items: await readSummaries(services, key) };
+  const session = { key, items: await readSummaries(services.database, key) };
   useVaultStore.setState({ status: 'ready', session });
   useVaultStore.getState().settleSessionRequest?.(session);
 }

@@ -68,7 +68,7 @@ export function resetVault(services: VaultAccessServices): Promise<void> {
       await deleteAllVaultItems(transaction);
       await deleteVaultConfig(transaction);
     });
-    useVaultStore.setState({ status: 'needsSetup', config: null, pendingImport: null });
+    useVaultStore.setState({ status: 'needsSetup', config: null, importStep: null });
     lockVault('manual');
     // The reset is committed, and the next setup replaces keys that could not be deleted.
     await deleteVaultKeys(services).catch(() => undefined);

@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { VaultListScreen as default } from '@/components/vault/VaultListScreen';

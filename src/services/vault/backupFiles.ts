@@ -1,0 +1,59 @@
+import dayjs from 'dayjs';
+import { getDocumentAsync } from 'expo-document-picker';
+import { t } from 'i18next';
+
+import type { AppServices } from '@/platform/services';
+import { assertBackupSize, BackupError, MAX_BACKUP_MEGABYTES, parseBackup } from '@/security/backupFormat';
+import { shareFiles, type ShareOptions } from '@/services/sharing/shareFiles';
+import { runWithSystemUi } from '@/services/systemUi';
+import { showSnackbar } from '@/store/messageStore';
+import { useVaultStore } from '@/store/vaultStore';
+
+import { createBackup } from './vaultBackup';
+
+let isPickerOpen = false;
+
+export function describeBackupError(error: unknown, fallbackMessage: string): string {
+  return error instanceof BackupError
+    ? t(`vault.backup.errors.${error.reason}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })
+    : fallbackMessage;
+}
+
+/** Opens the share sheet with a new backup. Resolves to the number of damaged items that it omits. */
+export async function shareBackup(
+  services: AppServices,
+  passphrase: string,
+  options: ShareOptions,
+): Promise<number> {
+  try {
+    const { bytes, damagedCount } = await createBackup(services, passphrase);
+    const name = `vault-${dayjs().format('YYYY-MM-DD')}.scanwren`;
+    await shareFiles(services, [{ name, mimeType: 'application/octet-stream', content: bytes }], options);
+    return damagedCount;
+  } catch (error) {
+    showSnackbar({ message: describeBackupError(error, t('common.saveFailed')) });
+    return 0;
+  }
+}
+
+/** Lets the user pick a file, and stores it or the reason for refusing it as `importStep`. */
+export async function pickBackup({ files }: Pick<AppServices, 'files'>): Promise<void> {
+  if (isPickerOpen) return;
+  isPickerOpen = true;
+  try {
+    const asset = (await runWithSystemUi(() => getDocumentAsync({ base64: false }))).assets?.[0];
+    if (!asset) return;
+    try {
+      assertBackupSize(asset.size ?? 0);
+      const backup = parseBackup(await files.readExternalFile(asset.uri));
+      useVaultStore.setState({ importStep: { name: 'picked', fileName: asset.name, backup } });
+    } finally {
+      await files.deleteExternalFile(asset.uri);
+    }
+  } catch (error) {
+    const message = describeBackupError(error, t('vault.backup.readFailed'));
+    useVaultStore.setState({ importStep: { name: 'refused', message } });
+  } finally {
+    isPickerOpen = false;
+  }
+}
