@@ -1,5 +1,7 @@
 import type { CaptureServices } from '@/platform/capture/types';
 
+import { BrowserDocumentCamera } from './BrowserDocumentCamera';
+
 export function createBrowserCaptureServices(): CaptureServices {
-  return {};
+  return { DocumentCamera: BrowserDocumentCamera };
 }

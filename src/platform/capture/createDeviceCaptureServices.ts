@@ -1,5 +1,7 @@
+import { lazy } from 'react';
+
 import type { CaptureServices } from './types';
 
 export function createDeviceCaptureServices(): CaptureServices {
-  return {};
+  return { DocumentCamera: lazy(() => import('./DeviceDocumentCamera')) };
 }

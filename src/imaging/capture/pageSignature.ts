@@ -1,0 +1,45 @@
+import type { Quad } from '@/domain/geometry';
+import type { PixelImage } from '@/imaging/pageDetection/detectPageQuad';
+
+const CELLS_PER_SIDE = 12;
+const SAMPLES_PER_SIDE = CELLS_PER_SIDE * 6;
+/** The share of each side that is skipped, so that corner jitter never samples the background. */
+const MARGIN = 0.05;
+/** Differences are relative to the mean luminance of the page. */
+const MAX_MEAN_DIFFERENCE = 0.035;
+const MAX_CELL_DIFFERENCE = 0.3;
+
+/** Returns the luminance of a grid of cells inside `quad`, relative to their mean and so independent of exposure. */
+export function createPageSignature(
+  { data, width, height }: PixelImage,
+  [topLeft, topRight, bottomRight, bottomLeft]: Quad,
+): Float32Array {
+  const cells = new Float32Array(CELLS_PER_SIDE ** 2);
+  const getFraction = (index: number) => MARGIN + ((1 - 2 * MARGIN) * (index + 0.5)) / SAMPLES_PER_SIDE;
+  const getCellIndex = (index: number) => Math.floor((index * CELLS_PER_SIDE) / SAMPLES_PER_SIDE);
+  for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
+    const v = getFraction(row);
+    const leftX = topLeft.x + (bottomLeft.x - topLeft.x) * v;
+    const leftY = topLeft.y + (bottomLeft.y - topLeft.y) * v;
+    const spanX = topRight.x + (bottomRight.x - topRight.x) * v - leftX;
+    const spanY = topRight.y + (bottomRight.y - topRight.y) * v - leftY;
+    const rowOffset = getCellIndex(row) * CELLS_PER_SIDE;
+    for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
+      const u = getFraction(column);
+      const pixelIndex =
+        Math.floor((leftY + spanY * u) * height) * width + Math.floor((leftX + spanX * u) * width);
+      cells[rowOffset + getCellIndex(column)] += data[pixelIndex] ?? 0;
+    }
+  }
+  const mean = cells.reduce((sum, cell) => sum + cell, 1) / cells.length;
+  return cells.map((cell) => cell / mean);
+}
+
+export function isSamePage(signature: Float32Array, otherSignature: Float32Array): boolean {
+  const differences = signature.map((cell, index) => Math.abs(cell - otherSignature[index]));
+  const meanDifference = differences.reduce((sum, difference) => sum + difference) / differences.length;
+  return (
+    meanDifference < MAX_MEAN_DIFFERENCE &&
+    differences.every((difference) => difference < MAX_CELL_DIFFERENCE)
+  );
+}

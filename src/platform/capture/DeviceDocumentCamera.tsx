@@ -1,0 +1,77 @@
+import { useCallback, useImperativeHandle, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  CommonResolutions,
+  type Frame,
+  useCameraDevice,
+  useFrameOutput,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { analyzeFrame } from '@/imaging/capture/analyzeFrame';
+
+import type { DocumentCameraProps } from './types';
+
+const PHOTO_SIZE = CommonResolutions.UHD_4_3;
+
+/** Frames that arrive during an analysis are dropped by design; without a listener each logs a warning. */
+const ignoreDroppedFrame = () => undefined;
+
+export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailure }: DocumentCameraProps) {
+  const [hasStarted, setHasStarted] = useState(false);
+  const hasTorch = useCameraDevice('back')?.hasTorch;
+  const photoOutput = usePhotoOutput({ targetResolution: PHOTO_SIZE, containerFormat: 'jpeg' });
+
+  const processFrame = useCallback(
+    (frame: Frame) => {
+      'worklet';
+      try {
+        // On Android the frame's bytesPerRow is 0, and the plane's width includes padding.
+        const plane = frame.getPlanes()[0];
+        const luminance = new Uint8Array(plane.getPixelBuffer());
+        scheduleOnRN(onFrame, analyzeFrame(luminance, frame.width, frame.height, plane.bytesPerRow));
+      } finally {
+        frame.dispose();
+      }
+    },
+    [onFrame],
+  );
+  const frameOutput = useFrameOutput({
+    targetResolution: CommonResolutions.VGA_4_3,
+    pixelFormat: 'yuv',
+    enablePhysicalBufferRotation: true,
+    onFrame: processFrame,
+    onFrameDropped: ignoreDroppedFrame,
+  });
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const { filePath } = await photoOutput.capturePhotoToFile(
+        { flashMode: 'off', enableShutterSound: false },
+        {},
+      );
+      return { uri: `file://${filePath}`, ...PHOTO_SIZE };
+    },
+  }));
+
+  return (
+    <Camera
+      device="back"
+      isActive
+      outputs={[photoOutput, frameOutput]}
+      orientationSource="interface"
+      resizeMode="cover"
+      enableNativeTapToFocusGesture
+      allowHapticsAndSystemSoundsPlayback
+      // Android rejects a torch mode that is set before the session has started.
+      torchMode={hasStarted && hasTorch ? (isTorchOn ? 'on' : 'off') : undefined}
+      onStarted={() => setHasStarted(true)}
+      onStopped={() => setHasStarted(false)}
+      // An error in a running session, such as a superseded torch request, does not stop the picture.
+      onError={() => hasStarted || onFailure()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
