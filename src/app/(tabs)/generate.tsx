@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { GeneratorScreen as default } from '@/components/generator/GeneratorScreen';

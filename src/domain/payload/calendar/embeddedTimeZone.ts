@@ -1,6 +1,6 @@
-import { type ContentComponent, getText, getTexts } from '../syntax/contentLines';
 import { DAY_MS, parseDateTime, parseUtcOffset } from './dateTime';
 import type { TimeZone } from './timeZone';
+import { type ContentComponent, getText, getTexts } from '../syntax/contentLines';
 
 /** A STANDARD or DAYLIGHT block. */
 interface Observance {
