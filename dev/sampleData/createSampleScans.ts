@@ -41,22 +41,36 @@ function getSampleCode(index: number): SampleCode {
   return [isFixed ? value : value.replace(/(?=;;|\nEND|$)/, String(index)), format];
 }
 
+export function createSampleScan({
+  format = 'qr_code',
+  ...fields
+}: Pick<ScanRecord, 'id' | 'value'> & Partial<ScanRecord>): ScanRecord {
+  const { type } = parsePayload(fields.value, format);
+  const createdAt = new Date().toISOString();
+  return {
+    format,
+    type,
+    category: CATEGORY_BY_SCAN_TYPE[type],
+    starred: false,
+    source: 'camera',
+    createdAt,
+    ...fields,
+  };
+}
+
 /** Returns `recordCount` scans of every type, oldest first. The newest is from now. */
 export function createSampleScans(recordCount: number, createId: () => string): ScanRecord[] {
   const now = Date.now();
   const intervalMs = Math.min(MAX_INTERVAL_MS, MAX_AGE_MS / recordCount);
-  return Array.from({ length: recordCount }, (_, index): ScanRecord => {
-    const [value, format = 'qr_code'] = getSampleCode(index);
-    const { type } = parsePayload(value, format);
-    return {
+  return Array.from({ length: recordCount }, (_, index) => {
+    const [value, format] = getSampleCode(index);
+    const createdAt = new Date(now - index * intervalMs).toISOString();
+    return createSampleScan({
       id: createId(),
       value,
       format,
-      type,
-      category: CATEGORY_BY_SCAN_TYPE[type],
       starred: index % 17 === 0 || index === 3,
-      source: 'camera',
-      createdAt: new Date(now - index * intervalMs).toISOString(),
-    };
+      createdAt,
+    });
   }).reverse();
 }

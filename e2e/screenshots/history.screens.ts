@@ -4,11 +4,16 @@ import { addSampleScans, addScans, dragRow } from '../support/history';
 import { defineScreens } from './defineScreens';
 
 defineScreens('history', async ({ page, app, t, captureScreen }) => {
+  const reopenHistory = async () => {
+    await app.openTab(t('tabs.documents'));
+    await app.openTab(t('tabs.history'));
+  };
   await app.open('/history');
   await expect(page.getByText(t('history.empty.title'))).toBeVisible();
   await captureScreen('history-empty');
 
   await addSampleScans(page, 128);
+  await reopenHistory();
   const wifiRow = page.getByRole('button', { name: /^Cafe Guest/ }).first();
   await expect(wifiRow).toBeVisible();
   await captureScreen('history-list');
@@ -23,6 +28,7 @@ defineScreens('history', async ({ page, app, t, captureScreen }) => {
     { value: `${'abandon '.repeat(11)}about` },
     { value: 'Donaudampfschifffahrtsgesellschaftskapitänsmütze '.repeat(8), starred: true },
   ]);
+  await reopenHistory();
   await app.pressButton(t('history.selection.start'));
   await page
     .getByRole('checkbox', { name: t('history.selection.all'), exact: true })

@@ -1,22 +1,30 @@
-/** Stores `recordCount` sample scans of every type; the newest is a link to example.org. */
-export function addSampleScans(page, recordCount = 20) {
-  return page.evaluate((count) => {
-    const { addSampleScans, services } = window.scanwrenDev;
-    return addSampleScans(services.database, count);
-  }, recordCount);
+import { randomUUID } from 'node:crypto';
+
+import {
+  createSampleScan,
+  createSampleScans,
+  SAMPLE_SCAN_COUNT,
+} from '../../dev/sampleData/createSampleScans';
+import { insertScans } from '../../src/database/scanRepository';
+
+/** Stores `records` in the page's database. History shows them when its tab is next opened. */
+function storeRecords(page, records) {
+  const runAsync = (...statement) =>
+    page.evaluate((args) => window.scanwrenDev.services.database.runAsync(...args), statement);
+  return insertScans({ runAsync }, records);
 }
 
-/** Stores text scans, with the fields of each entry of `records` in place of the defaults. */
-export function addScans(page, records) {
-  return page.evaluate((partialRecords) => {
-    const { saveScans, services } = window.scanwrenDev;
-    const defaults = { format: 'qr_code', type: 'text', category: 'text', starred: false, source: 'camera' };
-    const createdAt = new Date().toISOString();
-    return saveScans(
-      services.database,
-      partialRecords.map((record) => ({ id: crypto.randomUUID(), createdAt, ...defaults, ...record })),
-    );
-  }, records);
+/** Stores scans of every type; the newest is a link to example.org. */
+export function addSampleScans(page, recordCount = SAMPLE_SCAN_COUNT) {
+  return storeRecords(page, createSampleScans(recordCount, randomUUID));
+}
+
+/** Each entry of `partialRecords` needs only a `value`. */
+export function addScans(page, partialRecords) {
+  return storeRecords(
+    page,
+    partialRecords.map((fields) => createSampleScan({ id: randomUUID(), ...fields })),
+  );
 }
 
 /** Drags `row` to the left by `distance` pixels and leaves the mouse button down. */

@@ -13,13 +13,14 @@ import { StableArea } from './StableArea';
 
 /** The standard height of a phone banner. It is fixed, so that an ad cannot resize its slot. */
 const BANNER_HEIGHT = 50;
+const LABEL_HEIGHT = 24;
 
 function BannerFrame({ banner: { Content, reportFailure } }: { banner: LoadedBanner }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <BannerErrorBoundary onError={reportFailure}>
-      <View role="group" aria-label={t('ads.advertisement')} style={styles.frame}>
+      <View role="group" aria-label={t('ads.advertisement')}>
         <View style={styles.label}>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {t('ads.label')}
@@ -42,9 +43,12 @@ export function AdBanner({ slot }: { slot: BannerSlot }) {
   return slot === 'result' ? <StableArea>{banner === initialBanner && frame}</StableArea> : frame;
 }
 
+export function useAdBannerHeight(slot: BannerSlot): number {
+  return useAdBannerStore((banners) => (banners[slot] ? LABEL_HEIGHT + BANNER_HEIGHT : 0));
+}
+
 const useStyles = createThemedStyles((colors) => ({
-  frame: { gap: SPACING.xs },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { height: LABEL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   divider: { flex: 1, height: 1, backgroundColor: colors.border },
   content: { height: BANNER_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.control },
 }));

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { RowGroup } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { MenuRow } from '@/components/primitives/MenuRow';
 import { TINTS } from '@/constants/colors';
+import { useServices } from '@/contexts/ServicesContext';
 import type { ParsedPayload } from '@/domain/payload/types';
 import { getRecommendation, type Recommendation } from '@/domain/recommendations/getRecommendation';
 import { runWithSystemUi } from '@/services/systemUi';
@@ -20,8 +20,9 @@ const AFFILIATE_TAG: string = Constants.expoConfig?.extra?.affiliateTag ?? '';
 
 function RecommendationLink({ kind, query, retailerName, url }: Recommendation) {
   const { t } = useTranslation();
+  const services = useServices();
   const openSearch = () =>
-    runWithSystemUi(() => openURL(url)).catch(() => showSnackbar({ message: t('ads.openFailed') }));
+    runWithSystemUi(() => services.openUrl(url)).catch(() => showSnackbar({ message: t('ads.openFailed') }));
   return (
     <RowGroup>
       <MenuRow

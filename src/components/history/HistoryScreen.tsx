@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AdBanner } from '@/components/ads/AdBanner';
+import { AdBanner, useAdBannerHeight } from '@/components/ads/AdBanner';
 import { Button } from '@/components/primitives/Button';
 import { ButtonRow } from '@/components/primitives/ButtonRow';
 import { Notice } from '@/components/primitives/Notice';
@@ -17,6 +17,7 @@ import type { ScanRecord } from '@/domain/scan';
 import { useScanListing } from '@/hooks/history/useScanListing';
 import { useScanSelection } from '@/hooks/history/useScanSelection';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useSnackbarOffset } from '@/hooks/useSnackbarOffset';
 import { deleteScans } from '@/services/history/scanDeletion';
 import { loadAllScans } from '@/services/history/scanReads';
 import { useSetting } from '@/store/settingsStore';
@@ -37,6 +38,8 @@ export function HistoryScreen() {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const { listing, hasFailed, loadNextPage } = useScanListing(filter);
   const { selection, setSelection, toggleScan } = useScanSelection(listing);
+  // Undo stays clear of the banner, so that a late tap does not land on the ad.
+  useSnackbarOffset(tabBarClearance + useAdBannerHeight('history'));
 
   const matchCount = listing?.matchCount ?? 0;
   const selectedCount = selection && countSelectedScans(selection, matchCount);
@@ -129,4 +132,4 @@ export function HistoryScreen() {
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1, gap: SPACING.sm } });
+const styles = StyleSheet.create({ body: { flex: 1, gap: SPACING.xs } });

@@ -48,30 +48,34 @@ export const ScanRow = memo(function ScanRow({
   return (
     <View style={[styles.row, isFirstOfDay && styles.first, isLastOfDay && styles.last]}>
       <SwipeToDelete itemKey={record.id} isEnabled={!isSelecting} onDelete={deleteScan}>
-        <View style={isSelected && styles.selected}>
-          <ListRow
-            role={isSelecting ? 'checkbox' : 'button'}
-            aria-checked={isSelected}
-            aria-label={[title, subtitle, ...(record.starred ? [t('history.filters.starred')] : [])].join(
-              ', ',
-            )}
-            accessibilityActions={isSelecting ? undefined : [{ name: 'delete', label: t('common.delete') }]}
-            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteScan()}
-            title={title}
-            subtitle={subtitle}
-            isSingleLine
-            leading={<IconTile icon={icon} tint={tint} />}
-            trailing={
-              <>
-                {record.starred && <Icon name="material:star" size={22} tint={TINTS.amber} />}
-                {isSelected === true && <Icon name="material:check-circle" size={24} color="primaryText" />}
-                {isSelected === false && <Icon name="material:circle-outline" size={24} color="textMuted" />}
-              </>
-            }
-            onPress={isSelecting ? toggleScan : () => onOpen(record)}
-            onLongPress={toggleScan}
-          />
-        </View>
+        {(isSwiping) => (
+          <View style={isSelected && styles.selected}>
+            <ListRow
+              role={isSelecting ? 'checkbox' : 'button'}
+              aria-checked={isSelected}
+              aria-label={[title, subtitle, ...(record.starred ? [t('history.filters.starred')] : [])].join(
+                ', ',
+              )}
+              accessibilityActions={isSelecting ? undefined : [{ name: 'delete', label: t('common.delete') }]}
+              onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteScan()}
+              title={title}
+              subtitle={subtitle}
+              isSingleLine
+              leading={<IconTile icon={icon} tint={tint} />}
+              trailing={
+                <>
+                  {record.starred && <Icon name="material:star" size={22} tint={TINTS.amber} />}
+                  {isSelected === true && <Icon name="material:check-circle" size={24} color="primaryText" />}
+                  {isSelected === false && (
+                    <Icon name="material:circle-outline" size={24} color="textMuted" />
+                  )}
+                </>
+              }
+              onPress={isSelecting ? toggleScan : () => !isSwiping && onOpen(record)}
+              onLongPress={() => !isSwiping && toggleScan()}
+            />
+          </View>
+        )}
       </SwipeToDelete>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,15 +19,12 @@ interface SwipeToDeleteProps {
   itemKey: string;
   isEnabled: boolean;
   onDelete(): Promise<boolean>;
+  /** The row must ignore presses while `isSwiping`: a browser ends a mouse swipe with a click. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** Deletes on a swipe to the left. The row slides back when `onDelete` resolves to false. */
-export function SwipeToDelete({
-  itemKey,
-  isEnabled,
-  onDelete,
-  children,
-}: PropsWithChildren<SwipeToDeleteProps>) {
+export function SwipeToDelete({ itemKey, isEnabled, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
@@ -47,17 +44,16 @@ export function SwipeToDelete({
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const isDeleting =
         isCompleted && translationX + velocityX * FLING_PROJECTION_SECONDS < -DELETE_DISTANCE;
-      offset.set(withTiming(isDeleting ? -MAX_CONTENT_WIDTH : 0, ANIMATION));
-      scheduleOnRN(setIsSwiping, false);
+      offset.set(
+        withTiming(isDeleting ? -MAX_CONTENT_WIDTH : 0, ANIMATION, () => scheduleOnRN(setIsSwiping, false)),
+      );
       if (isDeleting) scheduleOnRN(deleteRow);
     });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={rowStyle}>
-        {children}
-        {/* Covering the row keeps a mouse swipe from ending in a click on it. */}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
+        {children(isSwiping)}
         <View style={[StyleSheet.absoluteFill, styles.deleteArea]}>
           <Icon name="trash-2" size={22} color="onError" />
         </View>

@@ -11,7 +11,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 function serializeCsv(records: ScanRecord[]): string {
-  const quotes = CSV_COLUMNS.map((column) => column === 'value');
+  // Spreadsheet import dialogs also split unquoted fields at semicolons and tabs.
+  const quotes = (field: unknown) => typeof field === 'string' && /[;\t]/.test(field);
   const csv = Papa.unparse({ fields: CSV_COLUMNS, data: records }, { quotes, escapeFormulae: FORMULA_START });
   return `${BYTE_ORDER_MARK}${csv.trimEnd()}\r\n`;
 }

@@ -32,7 +32,6 @@ export function subscribeToActivations(
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
   const unsubscribe = appState.subscribe((status) => {
-    // Android can resume the app for a moment between a chooser and its target, which is still one departure.
     clearTimeout(settleTimer);
     if (status !== 'active') {
       departure ??= { time: performance.now(), hasReachedBackground: false };
@@ -41,6 +40,8 @@ export function subscribeToActivations(
     }
     const endedDeparture = departure;
     if (!endedDeparture) return;
+    // Android can resume the app for a moment between a chooser and its target, so `time` is kept until it settles.
+    departure = { time: endedDeparture.time, hasReachedBackground: false };
     const wasEligible = isEligible(getActivationCause(endedDeparture));
     settleTimer = setTimeout(() => {
       departure = null;

@@ -1,0 +1,59 @@
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+
+import { createSampleScan } from '../../../../dev/sampleData/createSampleScans';
+import { serializeScans } from '../serializeScans';
+
+const createRecords = (values) =>
+  values.map((value, index) => createSampleScan({ id: `id${index}`, value, starred: index % 2 === 0 }));
+const serializeText = (records, format) => Buffer.from(serializeScans(records, format)).toString('utf8');
+const parseCsv = (records) =>
+  parse(serializeText(records, 'csv'), { bom: true, columns: true, record_delimiter: '\r\n' });
+
+const valueLists = fc.array(
+  fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: fc.constantFrom(...'",;\r\n\t\0 =+-@\'\\＝\ufeffaहि中😀') }),
+  ),
+);
+
+it('writes a byte order mark, the six columns and CRLF', () => {
+  const record = createSampleScan({ id: 'a', value: 'नमस्ते, "世界"', createdAt: '2027-03-01T12:00:00.000Z' });
+  expect(serializeText([record], 'csv')).toBe(
+    '\ufeffid,value,format,type,starred,createdAt\r\na,"नमस्ते, ""世界""",qr_code,text,false,2027-03-01T12:00:00.000Z\r\n',
+  );
+});
+
+it.each(['=1+1', '+4930', '-2', '@SUM(A1)', '\tx', '\rx', '  =1', '\n=1', '＝1', '=1\n2'])(
+  'prefixes the formula %j in CSV',
+  (value) => {
+    expect(parseCsv(createRecords([value]))[0].value).toBe(`'${value}`);
+  },
+);
+
+it('round-trips arbitrary values through CSV, apart from the formula prefix', () => {
+  const startsLikeFormula = (value) =>
+    [...'\t\r'].includes(value[0]) || [...'=+-@＝＋－＠'].includes(value.trimStart()[0]);
+  const property = fc.property(valueLists, (values) => {
+    const records = createRecords(values);
+    const expectedRows = records.map(({ id, value, format, type, starred, createdAt }) => ({
+      id,
+      value: startsLikeFormula(value) ? `'${value}` : value,
+      format,
+      type,
+      starred: String(starred),
+      createdAt,
+    }));
+    expect(parseCsv(records)).toEqual(expectedRows);
+  });
+  fc.assert(property, { seed: 7, numRuns: 500 });
+});
+
+it('round-trips arbitrary values through JSON with exactly the fields of a record', () => {
+  const property = fc.property(valueLists, (values) => {
+    const records = createRecords(values);
+    const extendedRecords = records.map((record) => ({ ...record, sensitiveKind: 'seed' }));
+    expect(JSON.parse(serializeText(extendedRecords, 'json'))).toEqual(records);
+  });
+  fc.assert(property, { seed: 7, numRuns: 300 });
+});
