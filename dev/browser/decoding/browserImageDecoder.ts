@@ -1,42 +1,35 @@
-import { BarcodeDetector } from 'barcode-detector/ponyfill';
+import { prepareZXingModule } from 'zxing-wasm/reader';
 
-import { getScaleForPixelCount } from '@/domain/codes/imageLimits';
-import { CODE_FORMATS } from '@/domain/scan';
+import { readRgbaPixels } from '@/imaging/skia';
 import { transcodeImageFile } from '@/platform/decoding/transcodeImageFile';
 import type { ImageDecoder } from '@/platform/decoding/types';
 
+import { ZXING_MODULE_OVERRIDES } from '../barcodeDetector';
 import { browserFileStore } from '../browserFileStore';
-import { MAX_ZXING_PIXEL_COUNT, readRgbaPixels } from './zxingInput';
+import { decodeRgbaPixels, getFirstPassSize } from './zxingDecoder';
 
-function loadImageElement(uri: string): Promise<HTMLImageElement> {
-  return new Promise((resolve, reject) => {
-    const image = new Image();
-    image.onload = () => resolve(image);
-    image.onerror = () => reject(new Error(`The file at ${uri} is not a supported image`));
-    image.src = uri;
-  });
-}
-
-async function decodePixels(pixels: ImageData) {
-  const barcodes = await new BarcodeDetector({ formats: [...CODE_FORMATS] }).detect(pixels);
-  return barcodes.map(({ format, rawValue }) => ({ type: format, data: rawValue }));
-}
+prepareZXingModule({ overrides: ZXING_MODULE_OVERRIDES });
 
 export const browserImageDecoder: ImageDecoder = {
-  getImageSize: loadImageElement,
+  // The load event needs only the header; React Native's `Image.getSize` would decode every pixel here.
+  getImageSize: (uri) =>
+    new Promise((resolve, reject) => {
+      const image = new Image();
+      image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+      image.onerror = () => reject(new Error(`The file at ${uri} is not a supported image`));
+      image.src = uri;
+    }),
   async decodeFile(uri) {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-    const scale = Math.min(1, getScaleForPixelCount(bitmap, MAX_ZXING_PIXEL_COUNT));
-    const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
+    const { width, height } = getFirstPassSize(bitmap);
     const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error(`Cannot create a ${width}x${height} canvas`);
+    if (!context) throw new Error(`Cannot create a canvas of ${width}x${height}`);
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'medium';
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
-    return decodePixels(context.getImageData(0, 0, width, height));
+    return decodeRgbaPixels(context.getImageData(0, 0, width, height));
   },
-  decodeSkiaImage: (image) => decodePixels(new ImageData(readRgbaPixels(image), image.width())),
+  decodeSkiaImage: (image) => decodeRgbaPixels(readRgbaPixels(image)),
   transcodeFile: (uri) => transcodeImageFile(browserFileStore, uri),
 };

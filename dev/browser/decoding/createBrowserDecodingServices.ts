@@ -1,7 +1,10 @@
 import type { DecodingServices } from '@/platform/decoding/types';
 
-import { browserImageDecoder } from './browserImageDecoder';
+import { createBrowserSharedImages } from './createBrowserSharedImages';
 
 export function createBrowserDecodingServices(): DecodingServices {
-  return { imageDecoder: browserImageDecoder };
+  return {
+    loadImageDecoder: async () => (await import('./browserImageDecoder')).browserImageDecoder,
+    sharedImages: createBrowserSharedImages(),
+  };
 }

@@ -11,3 +11,11 @@ export function isImageTooLarge({ width, height }: Size): boolean {
 export function getScaleForPixelCount({ width, height }: Size, pixelCount: number): number {
   return Math.sqrt(pixelCount / (width * height));
 }
+
+export function scaleSize({ width, height }: Size, scale: number): Size {
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+export function reduceToPixelCount(size: Size, maxPixelCount: number): Size {
+  return scaleSize(size, Math.min(1, getScaleForPixelCount(size, maxPixelCount)));
+}

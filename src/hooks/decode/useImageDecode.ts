@@ -1,9 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { DecodedCode } from '@/domain/scan';
-import { decodeImage, type DecodeOutcome } from '@/services/decode/decodeImage';
+import { decodeImage } from '@/services/decode/decodeImage';
 import { pickImageUri } from '@/services/decode/pickImageUri';
+import { deleteTemporaryImage } from '@/services/decode/temporaryImages';
+import type { DecodeOutcome } from '@/services/decode/types';
+import { useIncomingImageStore } from '@/store/incomingImageStore';
 
 type ImageDecodeState =
   { status: 'idle' | 'picking' } | { status: 'decoding'; progress: number } | DecodeOutcome;
@@ -52,7 +56,7 @@ export function useImageDecode(
     const onProgress = (progress: number) => setState({ status: 'decoding', progress });
     onProgress(0);
     const outcome = await decodeImage(services, uri, { signal, onProgress });
-    await services.files.deleteExternalFile(uri);
+    await deleteTemporaryImage(services.files, uri);
     if (signal.aborted) return;
     if (outcome.status === 'found' && (outcome.codes.length === 1 || receiverRef.current.acceptsMultiple)) {
       deliverCodes(outcome.codes);
@@ -73,6 +77,15 @@ export function useImageDecode(
       setState({ status: 'unreadable' });
     }
   }
+
+  const isFocused = useIsFocused();
+  const pendingUri = useIncomingImageStore((store) => store.pendingUri);
+  const decodeSharedImage = useEffectEvent((uri: string) => void decodeTemporaryFile(uri));
+  useEffect(() => {
+    if (!isFocused || !pendingUri) return;
+    useIncomingImageStore.setState({ pendingUri: null });
+    decodeSharedImage(pendingUri);
+  }, [isFocused, pendingUri]);
 
   return {
     state,

@@ -1,6 +1,7 @@
 import { deviceImageDecoder } from './deviceImageDecoder';
+import { deviceSharedImages } from './deviceSharedImages';
 import type { DecodingServices } from './types';
 
 export function createDeviceDecodingServices(): DecodingServices {
-  return { imageDecoder: deviceImageDecoder };
+  return { loadImageDecoder: async () => deviceImageDecoder, sharedImages: deviceSharedImages };
 }

@@ -1,14 +1,15 @@
 import { scanFromURLAsync } from 'expo-camera';
-import { randomUUID } from 'expo-crypto';
 import { Image, Platform } from 'react-native';
 
 import { CAMERA_BARCODE_TYPES } from '@/domain/codes/cameraBarcodeTypes';
 import type { DecoderResult } from '@/domain/codes/normalizeDecodedCode';
+import { IMAGE_FORMATS } from '@/imaging/skia';
 import { deviceFileStore } from '@/platform/files/deviceFileStore';
 
 import { ScanwrenNative } from '../../../modules/scanwren-native';
 import { transcodeImageFile } from './transcodeImageFile';
 import type { ImageDecoder } from './types';
+import { writeTemporaryImage } from './writeTemporaryImage';
 
 /** `scanFromURLAsync` reads only QR codes on iOS, and rejects on Android phones without the Play Store. */
 function decodeFile(uri: string): Promise<DecoderResult[]> {
@@ -21,14 +22,8 @@ export const deviceImageDecoder: ImageDecoder = {
   getImageSize: (uri) => Image.getSize(uri),
   decodeFile,
   async decodeSkiaImage(image) {
-    const { ImageFormat } = await import('@shopify/react-native-skia');
-    const path = `cache/decode/${randomUUID()}.jpg` as const;
-    try {
-      await deviceFileStore.writeBytes(path, image.encodeToBytes(ImageFormat.JPEG, 95));
-      return await decodeFile(await deviceFileStore.getUri(path));
-    } finally {
-      await deviceFileStore.deletePath(path);
-    }
+    const uri = await writeTemporaryImage(image.encodeToBytes(IMAGE_FORMATS.jpeg, 95));
+    return decodeFile(uri).finally(() => deviceFileStore.deleteExternalFile(uri));
   },
   transcodeFile: (uri) => transcodeImageFile(deviceFileStore, uri),
 };

@@ -1,27 +1,22 @@
 import { isImageTooLarge } from '@/domain/codes/imageLimits';
 import { normalizeDecodedCodes } from '@/domain/codes/normalizeDecodedCode';
-import type { DecodedCode } from '@/domain/scan';
-import type { AppServices } from '@/platform/services';
 
-export type DecodeFailure = 'notFound' | 'unreadable' | 'tooLarge';
+import { retryDecode } from './retryDecode';
+import type { DecodeOptions, DecodeOutcome, DecodeServices } from './types';
 
-export type DecodeOutcome = { status: 'found'; codes: DecodedCode[] } | { status: DecodeFailure };
-
-interface DecodeOptions {
-  signal?: AbortSignal;
-  onProgress?(progress: number): void;
-}
-
+/** Reads the codes in the image at `uri`. It never rejects, and loads Skia only if the first pass finds nothing. */
 export async function decodeImage(
-  { imageDecoder }: Pick<AppServices, 'imageDecoder'>,
+  services: DecodeServices,
   uri: string,
-  _options: DecodeOptions = {},
+  options: DecodeOptions = {},
 ): Promise<DecodeOutcome> {
   try {
+    const imageDecoder = await services.loadImageDecoder();
     if (isImageTooLarge(await imageDecoder.getImageSize(uri))) return { status: 'tooLarge' };
     const codes = normalizeDecodedCodes(await imageDecoder.decodeFile(uri));
-    return codes.length > 0 ? { status: 'found', codes } : { status: 'notFound' };
+    if (codes.length > 0) return { status: 'found', codes };
   } catch {
     return { status: 'unreadable' };
   }
+  return retryDecode(services, uri, options).catch((error: unknown) => ({ status: 'interrupted', error }));
 }

@@ -1,0 +1,1 @@
+export { SharedImageScreen as default } from '@/components/decode/SharedImageScreen';
