@@ -14,9 +14,11 @@ import { createBrowserActionServices } from './actions/createBrowserActionServic
 import { createBrowserFeedbackServices } from './createBrowserFeedbackServices';
 import { installSampleCamera } from './sampleCamera/installSampleCamera';
 import { waitForStorageLock } from './waitForStorageLock';
+import { installDevanagariFallback } from './installDevanagariFallback';
 
 export async function createBrowserServices(): Promise<Omit<Services, keyof AdServices>> {
   installBarcodeDetector();
+  installDevanagariFallback();
   const [devices] = await Promise.all([navigator.mediaDevices.enumerateDevices(), waitForStorageLock()]);
   if (!devices.some(({ kind }) => kind === 'videoinput')) installSampleCamera();
   return {

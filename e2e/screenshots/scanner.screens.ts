@@ -19,7 +19,7 @@ defineScreens('scanner and results', async ({ page, app, t, captureScreen }) => 
     await app.showImage(null);
     if (name === 'Product') {
       await app.pressButton(t('result.showCode'));
-      await expect(page.getByRole('img', { name: value }).locator('svg')).toBeVisible();
+      await expect(page.getByRole('img', { name: value }).locator('path').first()).toBeVisible();
       await captureScreen('result-show-code');
       await app.pressButton(t('common.close'));
     }

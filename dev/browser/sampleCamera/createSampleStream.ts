@@ -13,7 +13,7 @@ function drawEmptyDesk(context: SceneContext): void {
     font: '22px Archivo-600, sans-serif',
     textAlign: 'center',
   });
-  context.fillText('Tap for the next code', SCENE_SIZE.width / 2, 510);
+  context.fillText('Tap for the next code', SCENE_SIZE.width / 2, SCENE_SIZE.height / 2);
 }
 
 async function drawCurrentScene(context: SceneContext, showsPages: boolean): Promise<void> {

@@ -33,7 +33,7 @@ export async function renderCode(code: DecodedCode): Promise<HTMLImageElement> {
 export function drawCodeScene(context: SceneContext, codeImage: HTMLImageElement): void {
   const height = (LABEL_WIDTH * codeImage.height) / codeImage.width;
   drawDesk(context);
-  drawPaper(context, { width: LABEL_WIDTH, height, centerY: 502, angle: -0.07 }, () =>
+  drawPaper(context, { width: LABEL_WIDTH, height, centerY: 594, angle: -0.07 }, () =>
     context.drawImage(codeImage, 0, 0, LABEL_WIDTH, height),
   );
 }

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
-import { SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { MIN_TOUCH_TARGET, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 const MAX_BAR_WIDTH = 480;
+const MIN_EQUAL_TABS_WIDTH = 375;
 
 export const TAB_ICONS = {
   scan: 'material:line-scan',
@@ -23,6 +24,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, tabBarMargin } = useScreenLayout();
+  // On a narrow phone, tabs with short labels give room to those with long ones.
+  const minTabWidth = width < MIN_EQUAL_TABS_WIDTH ? MIN_TOUCH_TARGET : '19%';
   return (
     <View
       role="tablist"
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={selectTab}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, { minWidth: minTabWidth }, isSelected && styles.selectedTab]}
           >
             <Icon name={TAB_ICONS[name]} size={21} color={color} />
             <Text
@@ -78,7 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '16%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

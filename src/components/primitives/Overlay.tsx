@@ -27,6 +27,8 @@ export function Overlay({ label, onClose, isClosing = false, children }: PropsWi
   return (
     <Portal>
       <InertView
+        // The portal host renders its nodes as a list, and would reuse the state of an unkeyed one.
+        key={overlayId}
         isInert={isCovered || isClosing}
         role="dialog"
         aria-label={label}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/layout';
@@ -8,6 +8,9 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 /** Leaves room for a field's error text between the field and the keyboard. */
 const KEYBOARD_OFFSET = 64;
+
+/** Browsers scroll a focused field into view themselves, and the keyboard controller has no events there. */
+const ScreenScrollView = Platform.OS === 'web' ? ScrollView : KeyboardAwareScrollView;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -23,7 +26,7 @@ export function Screen({ header, isScrollable, hasTabBar, children }: PropsWithC
     <View style={[styles.screen, { paddingTop: insets.top + SPACING.md }]}>
       {header && <View style={[styles.header, { paddingHorizontal }]}>{header}</View>}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ScreenScrollView
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -32,7 +35,7 @@ export function Screen({ header, isScrollable, hasTabBar, children }: PropsWithC
           ]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={[styles.content, { paddingHorizontal }]}>{children}</View>
       )}

@@ -16,6 +16,7 @@ const ANIMATION = { duration: DURATION_MS.normal, easing: Easing.out(Easing.exp)
 
 export interface SheetPanelProps {
   title: string;
+  titleLineLimit?: number;
   /** A small label above the title. */
   overline?: string;
   leading?: ReactNode;
@@ -29,6 +30,7 @@ export interface SheetPanelProps {
 
 export function SheetPanel({
   title,
+  titleLineLimit = 2,
   overline,
   leading,
   isBackdropDimmed,
@@ -61,6 +63,7 @@ export function SheetPanel({
         topInset={insets.top + SPACING.xl}
         enablePanDownToClose={isDismissible}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={isClosing ? undefined : onClose}
         handleComponent={null}
         backgroundComponent={null}
@@ -83,7 +86,7 @@ export function SheetPanel({
                     {overline}
                   </Text>
                 )}
-                <Text role="heading" variant="headline">
+                <Text role="heading" variant="headline" numberOfLines={titleLineLimit}>
                   {title}
                 </Text>
               </View>

@@ -10,6 +10,8 @@ import { useSetting } from '@/store/settingsStore';
 import { describeScan } from './describeScan';
 import { ResultContent } from './ResultContent';
 
+const MAX_HOST_LINES = 20;
+
 export function ResultSheet({ result, onClose }: { result: ScanResult | null; onClose(): void }) {
   const { t } = useTranslation();
   const isDetectionEnabled = useSetting('sensitiveDetection');
@@ -23,6 +25,8 @@ export function ResultSheet({ result, onClose }: { result: ScanResult | null; on
     <Sheet
       isOpen={result !== null}
       title={description?.title ?? ''}
+      // The end of a host names its owner, so a link's title is never cut short.
+      titleLineLimit={record?.type === 'url' ? MAX_HOST_LINES : undefined}
       overline={description && `${description.typeName} · ${description.formatName}`}
       leading={description && <IconTile icon={description.icon} tint={description.tint} />}
       isBackdropDimmed={result?.origin === 'history'}

@@ -5,13 +5,12 @@ import type { UrlWarning } from '@/domain/payload/types';
 
 export function UrlWarnings({ warnings }: { warnings: UrlWarning[] }) {
   const { t } = useTranslation();
-  if (warnings.length === 0) return null;
-  const isOnlyUnencrypted = warnings.every((warning) => warning === 'notEncrypted');
-  return (
+  return warnings.map((warning) => (
     <Notice
+      key={warning}
       tone="warning"
-      icon={isOnlyUnencrypted ? 'unlock' : undefined}
-      message={warnings.map((warning) => t(`result.warnings.${warning}`)).join('\n')}
+      icon={warning === 'notEncrypted' ? 'unlock' : undefined}
+      message={t(`result.warnings.${warning}`)}
     />
-  );
+  ));
 }

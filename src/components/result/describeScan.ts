@@ -30,7 +30,9 @@ const FORMAT_NAMES: Record<CodeFormat, string> = {
   pdf417: 'PDF417',
 };
 
-const TYPE_ICONS: Record<Exclude<ScanType, 'other'>, IconName> = {
+const MATRIX_FORMATS: CodeFormat[] = ['qr_code', 'aztec', 'data_matrix', 'pdf417'];
+
+export const TYPE_ICONS: Record<Exclude<ScanType, 'other'>, IconName> = {
   url: 'link',
   wifi: 'wifi',
   contact: 'user',
@@ -56,7 +58,8 @@ export function describeScan({ value, format }: DecodedCode, t: TFunction, isDet
   // A UPI code is flagged, but the user must see the payee before paying.
   const isSecret = sensitiveKind !== null && payload.type !== 'upi';
   const typeName = t(`scanTypes.${payload.type}`);
-  const icon: IconName = isSecret ? 'key' : TYPE_ICONS[payload.type];
+  const isLabelBarcode = payload.type === 'text' && !MATRIX_FORMATS.includes(format);
+  const icon: IconName = isSecret ? 'key' : TYPE_ICONS[isLabelBarcode ? 'product' : payload.type];
   return {
     payload,
     sensitiveKind,

@@ -7,6 +7,7 @@ import { DURATION_MS, SPACING } from '@/constants/layout';
 import { useBatchStore, useIsBatchMode } from '@/store/batchStore';
 import { useScannerStore } from '@/store/scannerStore';
 
+import { ResultOffsetView } from './ResultOffsetView';
 import { Viewfinder } from './Viewfinder';
 
 /** Is true for a moment after each code that is added to the batch. */
@@ -33,18 +34,21 @@ export function ScanGuide() {
   const isBatchMode = useIsBatchMode();
   const hasNewBatchItem = useHasNewBatchItem();
   return (
-    <View style={styles.guide}>
+    <ResultOffsetView style={styles.guide}>
+      {!isBatchMode && <View style={styles.centeringSpacer} />}
       <Viewfinder isConfirmed={hasResult || hasNewBatchItem} />
       {!isBatchMode && (
         <View style={hasResult && styles.hidden}>
           <CameraLabel label={t('scanner.hint')} />
         </View>
       )}
-    </View>
+    </ResultOffsetView>
   );
 }
 
 const styles = StyleSheet.create({
   guide: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, pointerEvents: 'none' },
+  // Offsets the hint and the bottom controls, so that the viewfinder is centred on the camera picture.
+  centeringSpacer: { height: 96, flexShrink: 1000 },
   hidden: { opacity: 0 },
 });

@@ -21,6 +21,7 @@ import { useIsBatchMode } from '@/store/batchStore';
 
 import { CodeCamera } from './CodeCamera';
 import { ModeSwitch } from './ModeSwitch';
+import { ResultOffsetView } from './ResultOffsetView';
 import { ScanGuide } from './ScanGuide';
 import { ScannerToolbar } from './ScannerToolbar';
 
@@ -43,7 +44,9 @@ export function ScannerScreen() {
   return (
     <View style={styles.screen}>
       <ThemeProvider scheme="dark">
-        <View style={[StyleSheet.absoluteFill, { bottom: Math.max(0, panelHeight - RADIUS.sheet) }]}>
+        <ResultOffsetView
+          style={[StyleSheet.absoluteFill, { bottom: Math.max(0, panelHeight - RADIUS.sheet) }]}
+        >
           {camera.isRunning && (
             <CodeCamera
               isTorchOn={camera.isTorchOn}
@@ -53,7 +56,7 @@ export function ScannerScreen() {
               onFailure={camera.reportFailure}
             />
           )}
-        </View>
+        </ResultOffsetView>
         <View style={[styles.controls, { paddingTop: insets.top + SPACING.lg, paddingBottom }]}>
           <ScannerToolbar
             hasCamera={!camera.problem}
