@@ -1,33 +1,47 @@
-import type { Quad } from '@/domain/geometry';
+import type { Point, Quad, Size } from '@/domain/geometry';
 
+import { createWorkingImage } from './createWorkingImage';
+import { detectEdges } from './detectEdges';
+import { findQuadCandidates } from './findQuadCandidates';
+import { growSegments } from './growSegments';
+import { createLine } from './line';
+import { createBorderLines, measureLineSupport } from './lineSupport';
+import { mergeSegments } from './mergeSegments';
 import type { PixelImage } from './pixelImage';
+import { refineCorners } from './refineCorners';
+import { selectPage } from './selectPage';
 
 export { LIVE_FRAME_LONG_SIDE, PHOTO_LONG_SIDE, type PixelImage } from './pixelImage';
 
-/** Returns the page's corners, normalised to 0..1, or null when `image` shows no page. */
-export function detectPageQuad({ data, width, height, channelCount }: PixelImage): Quad | null {
+// These limits bound the search time in cluttered scenes.
+const LIVE_LIMITS = { lineCount: 32, candidateCount: 20 };
+const PHOTO_LIMITS = { lineCount: 64, candidateCount: 100 };
+
+/** Rotates clockwise `corners` to start at the top left, and normalises them to 0..1. */
+function normalizeCorners(corners: Point[], { width, height }: Size): Quad {
   'worklet';
-  const step = Math.ceil(Math.max(width, height) / 240);
-  let sum = 0;
-  let count = 0;
-  for (let index = 0; index < width * height; index += step, count++) sum += data[index * channelCount];
-  const threshold = sum / count + 20;
-  const quad: Quad = [
-    { x: 1, y: 1 },
-    { x: 0, y: 1 },
-    { x: 0, y: 0 },
-    { x: 1, y: 0 },
-  ];
-  for (let row = 0; row < height; row += step) {
-    for (let column = 0; column < width; column += step) {
-      if (data[(row * width + column) * channelCount] < threshold) continue;
-      const x = (column + 0.5) / width;
-      const y = (row + 0.5) / height;
-      if (x + y < quad[0].x + quad[0].y) quad[0] = { x, y };
-      if (x - y > quad[1].x - quad[1].y) quad[1] = { x, y };
-      if (x + y > quad[2].x + quad[2].y) quad[2] = { x, y };
-      if (x - y < quad[3].x - quad[3].y) quad[3] = { x, y };
-    }
-  }
-  return quad[2].x - quad[0].x > 0.1 && quad[2].y - quad[0].y > 0.1 ? quad : null;
+  const directions = corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]).directionX);
+  const topLeftIndex = directions.indexOf(Math.max(...directions));
+  const getCorner = (index: number) => {
+    const { x, y } = corners[(topLeftIndex + index) % 4];
+    return { x: Math.min(1, Math.max(0, x / width)), y: Math.min(1, Math.max(0, y / height)) };
+  };
+  return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
+}
+
+/**
+ * Returns the page's corners, normalised to 0..1, or null when `image` shows no page. A luminance image is a
+ * live frame and gets a shorter search than an RGBA photo.
+ */
+export function detectPageQuad(image: PixelImage): Quad | null {
+  'worklet';
+  const { lineCount, candidateCount } = image.channelCount === 1 ? LIVE_LIMITS : PHOTO_LIMITS;
+  const workingImage = createWorkingImage(image);
+  const edges = detectEdges(workingImage);
+  const lines = mergeSegments(growSegments(edges), lineCount)
+    .map((segment) => measureLineSupport(segment, edges))
+    .concat(createBorderLines(workingImage));
+  const candidates = findQuadCandidates(lines, workingImage, candidateCount);
+  const page = selectPage(candidates, workingImage);
+  return page && normalizeCorners(refineCorners(page, workingImage, image), image);
 }

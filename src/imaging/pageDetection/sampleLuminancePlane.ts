@@ -1,4 +1,5 @@
 import { LIVE_FRAME_LONG_SIDE, type PixelImage } from './pixelImage';
+import { downsampleChannel, getReducedSize } from './downsampleChannel';
 
 /** Reduces a camera luminance plane to the live frame that `detectPageQuad` takes. */
 export function sampleLuminancePlane(
@@ -8,14 +9,10 @@ export function sampleLuminancePlane(
   bytesPerRow: number,
 ): PixelImage {
   'worklet';
-  const step = Math.max(1, Math.max(width, height) / LIVE_FRAME_LONG_SIDE);
-  const frameWidth = Math.floor(width / step);
-  const frameHeight = Math.floor(height / step);
-  const data = new Uint8Array(frameWidth * frameHeight);
-  for (let y = 0; y < frameHeight; y++) {
-    const rowOffset = Math.floor((y + 0.5) * step) * bytesPerRow;
-    for (let x = 0; x < frameWidth; x++)
-      data[y * frameWidth + x] = plane[rowOffset + Math.floor((x + 0.5) * step)];
-  }
-  return { data, width: frameWidth, height: frameHeight, channelCount: 1 };
+  const size = getReducedSize({ width, height }, LIVE_FRAME_LONG_SIDE);
+  const data = downsampleChannel(
+    { data: plane, width, height, pixelStride: 1, rowStride: bytesPerRow },
+    size,
+  );
+  return { data, width: size.width, height: size.height, channelCount: 1 };
 }
