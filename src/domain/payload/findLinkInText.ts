@@ -58,7 +58,7 @@ export function findLinkInText(text: string): UrlFields | null {
   if (OPAQUE_URI.test(visibleText) || SCRIPT_URI.test(visibleText)) return null;
   const words = visibleText
     .split(WORD_SEPARATOR)
-    .filter((word) => /[./]\w/.test(word) && !OPAQUE_URI.test(word));
+    .filter((word) => /[./]./.test(word) && !OPAQUE_URI.test(word));
   for (const parseWord of [parseEmbeddedUrl, parseBareHost]) {
     for (const word of words) {
       const link = parseWord(word);

@@ -14,7 +14,9 @@ function parseDegrees(text = ''): number {
 /** Parses the body of `geo:`. Returns null for missing or out-of-range coordinates. */
 export function parseGeo(body: string): GeoFields | null {
   const [path, query] = splitOnce(body.replace(/^\/\//, ''), '?');
-  const coordinates = splitOnce(decodePercentEscapes(path), /[;(]/)[0].split(',');
+  const [position] = splitOnce(decodePercentEscapes(path), /[;(]/);
+  // Four integers are two numbers from a generator that writes decimal commas.
+  const coordinates = position.replace(/^( ?-?\d+),(\d+, ?-?\d+),(\d+)$/, '$1.$2.$3').split(',');
   const latitude = parseDegrees(coordinates[0]);
   const longitude = parseDegrees(coordinates[1]);
   if (!(Math.abs(latitude) <= MAX_LATITUDE && Math.abs(longitude) <= MAX_LONGITUDE)) return null;

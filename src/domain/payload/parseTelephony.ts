@@ -1,7 +1,6 @@
 import { decodePercentEscapes } from '@/domain/text/decodePercentEscapes';
 import { removeBidiControls } from '@/domain/text/removeBidiControls';
 
-import { getQueryValue } from './syntax/queryParameters';
 import type { PhoneFields, SmsFields } from './types';
 
 function decodeNumber(encodedNumber: string): string {
@@ -23,8 +22,9 @@ export function parsePhone(body: string): PhoneFields | null {
 export function parseSms(body: string): SmsFields | null {
   const separatorIndex = body.search(/[:?&;]|$/);
   const number = decodeNumber(body.slice(0, separatorIndex));
-  const remainder = body.slice(separatorIndex + 1);
-  const message =
-    body[separatorIndex] === ':' ? remainder : getQueryValue(remainder.replace(/^\?/, ''), 'body');
+  const remainder = body.slice(separatorIndex);
+  const message = remainder.startsWith(':')
+    ? remainder.slice(1)
+    : decodePercentEscapes(/[?&;]body=([^&]*)/i.exec(remainder)?.[1] ?? '');
   return (number ? isPhoneNumber(number) : message) ? { number, body: message } : null;
 }

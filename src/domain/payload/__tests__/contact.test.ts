@@ -29,6 +29,7 @@ describe('vCard', () => {
       ['FN;QUOTED-PRINTABLE:a=', '', 'TEL:1'],
       { name: 'a', phones: ['1'] },
     ],
+    ['a fold before the encoding', ['FN;ENCODING=QUOTED-', ' PRINTABLE:=C3=', '=A9'], { name: 'é' }],
     ['a soft break before END', ['FN;QUOTED-PRINTABLE:a='], { name: 'a' }],
     ['an encoded semicolon', ['N;QUOTED-PRINTABLE:a=3Bb;c'], { familyName: 'a;b', givenName: 'c' }],
     ['a declared charset', ['FN;charset=windows-1252;encoding=quoted-printable:=80=C3=A9'], { name: '€Ã©' }],

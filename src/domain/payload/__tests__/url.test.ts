@@ -82,6 +82,7 @@ describe('findLinkInText', () => {
     ['Visit (shop.example.de).', 'https://shop.example.de'],
     ['example.com or http://example.org/a, today', 'http://example.org/a'],
     ['(see https://example.org/wiki/Wren_(bird)).', 'https://example.org/wiki/Wren_(bird)'],
+    ['See https://пример.испытание now', 'https://пример.испытание'],
     ['URL:https://example.org', 'https://example.org'],
     ['请访问https://example.org/菜单。谢谢', 'https://example.org/菜单'],
     ['File: see https://example.org', 'https://example.org'],

@@ -7,6 +7,7 @@ import { parsePayload } from '../parsePayload';
 describe('Wi-Fi', () => {
   test.each([
     ['escapes', 'WIFI:S:a\\;b\\\\;P:\\:\\,\\x\\\\;;', { ssid: 'a;b\\', password: ':,x\\' }],
+    ['an unescaped semicolon', 'WIFI:S:a;P:b;c;;d', { password: 'b;c' }],
     ['enclosing quotes', 'WIFI:S:"AB12";P:"a\\\\";;', { ssid: 'AB12', password: 'a\\' }],
     ['escaped or single quotes', 'WIFI:S:"a\\";P:";;', { ssid: '"a"', password: '"' }],
     ['literal values', 'WIFI:S: a%20b ;P:c+d ;;', { ssid: ' a%20b ', password: 'c+d ' }],

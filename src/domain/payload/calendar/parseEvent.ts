@@ -35,7 +35,8 @@ function readTime(event: ContentComponent, name: string, components: ContentComp
   const dateTime = property && parseDateTime(property.encodedValue);
   if (!dateTime || dateTime.wallClockMs < MIN_TIME_MS || dateTime.wallClockMs > MAX_TIME_MS) return null;
   const { wallClockMs, isDate, offsetMs } = dateTime;
-  if (isDate) return { wallClockMs, isDate, timeZone: null };
+  const isPaddedDate = wallClockMs % DAY_MS === 0 && getParameter(property, 'VALUE').toUpperCase() === 'DATE';
+  if (isDate || isPaddedDate) return { wallClockMs, isDate: true, timeZone: null };
   const timeZone =
     offsetMs === null ? findTimeZone(getParameter(property, 'TZID'), components) : () => offsetMs;
   return { wallClockMs, isDate, timeZone };

@@ -17,6 +17,8 @@ export interface ContentComponent {
   children: ContentComponent[];
 }
 
+/** A colon inside a quoted parameter, or in a zone name such as `GMT+05:30`, does not start the value. */
+const PROPERTY_HEADER = /^(?:(?:UTC|GMT)[+-]\d\d:\d\d\b|[^":]|"[^"]*")*:/;
 const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;
 
 /** A generator's indented template puts the same whitespace before every line after BEGIN. */
@@ -31,7 +33,7 @@ function splitAndDedentLines(text: string): string[] {
 function unfoldLines(lines: string[]): string[] {
   const logicalLines: string[][] = [];
   let fragments: string[] = [];
-  let isQuotedPrintable = false;
+  let isQuotedPrintable: boolean | undefined;
   let followsSoftBreak = false;
   for (const line of lines) {
     let fragment = line;
@@ -42,18 +44,20 @@ function unfoldLines(lines: string[]): string[] {
       } else {
         fragments = [];
         logicalLines.push(fragments);
-        isQuotedPrintable = QUOTED_PRINTABLE_HEADER.test(line);
+        isQuotedPrintable = undefined;
       }
     }
-    followsSoftBreak = isQuotedPrintable && fragment.endsWith('=');
+    if (fragment.includes(':'))
+      isQuotedPrintable ??= QUOTED_PRINTABLE_HEADER.test(fragments.join('') + fragment);
+    followsSoftBreak = !!isQuotedPrintable && fragment.endsWith('=');
     fragments.push(followsSoftBreak ? fragment.slice(0, -1) : fragment);
   }
   return logicalLines.map((lineFragments) => lineFragments.join(''));
 }
 
 function parseProperty(line: string): ContentProperty | null {
-  // A colon inside a quoted parameter does not start the value, unless the quote is never closed.
-  const header = (/^(?:[^":]|"[^"]*")*:/.exec(line) ?? /^[^:]*:/.exec(line))?.[0];
+  // The second pattern reads a line whose parameter quote is never closed.
+  const header = (PROPERTY_HEADER.exec(line) ?? /^[^:]*:/.exec(line))?.[0];
   if (!header) return null;
   const [qualifiedName, parameters] = splitOnce(header.slice(0, -1), ';');
   const name = qualifiedName.slice(qualifiedName.lastIndexOf('.') + 1);
@@ -85,7 +89,7 @@ export function getProperties(component: ContentComponent, name: string): Conten
   return component.properties.filter((property) => property.name === name);
 }
 
-export function getParameter(property: ContentProperty, name: 'CHARSET' | 'TZID'): string {
+export function getParameter(property: ContentProperty, name: 'CHARSET' | 'TZID' | 'VALUE'): string {
   const match = new RegExp(`(?:^|;)${name}=(?:"([^"]*)"|([^;]*))`, 'i').exec(property.parameters);
   return (match?.[1] ?? match?.[2] ?? '').trim();
 }

@@ -4,12 +4,21 @@ import { splitOnce, splitUnescaped } from '@/domain/text/splitText';
 export type KeyValueRecord = { key: string; escapedValue: string }[];
 
 export function parseKeyValueRecord(body: string): KeyValueRecord {
-  return splitUnescaped(body, ';')
-    .filter((field) => field.includes(':'))
-    .map((field) => {
-      const [key, escapedValue] = splitOnce(field, ':');
-      return { key: key.trim().toUpperCase(), escapedValue };
-    });
+  const record: KeyValueRecord = [];
+  let isFieldOpen = false;
+  for (const fragment of splitUnescaped(body, ';')) {
+    if (/^\s*[\w-]+\s*:/.test(fragment)) {
+      const [key, escapedValue] = splitOnce(fragment, ':');
+      record.push({ key: key.trim().toUpperCase(), escapedValue });
+      isFieldOpen = true;
+    } else if (!fragment.trim()) {
+      isFieldOpen = false;
+    } else if (isFieldOpen) {
+      // A fragment without a key follows a semicolon that the generator did not escape.
+      record[record.length - 1].escapedValue += `;${fragment}`;
+    }
+  }
+  return record;
 }
 
 export function unescapeRecordValue(escapedValue: string): string {

@@ -7,7 +7,7 @@ function isFollowedByProse(value: string): boolean {
   const words = value.split(/\s/);
   if (words.length === 1) return false;
   if (/[^\S ]| https?:/i.test(value)) return true;
-  return !/\?./.test(words[0]) && !/[/=]|\.[a-z\d]{2,5}$/i.test(words[words.length - 1]);
+  return !/\?./.test(words[0]) && !/[/=]|\.[a-z\d]{2,5}$/i.test(value.slice(words[0].length));
 }
 
 /** Parses an http or https URL. Returns null when `value` is anything else or has no valid host. */
