@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { DecodedCode } from '@/domain/scan';
 import { decodeImage } from '@/services/decode/decodeImage';
 
-import { createNodeDecodeServices, getCpuTimeMs } from '../dev/node/createNodeDecodeServices';
 import { getVerdict, readCorpus, type Verdict, VERDICTS } from './codes/corpus';
+import { createNodeDecodeServices, getCpuTimeMs } from '../dev/node/createNodeDecodeServices';
 
 const USAGE = 'Usage: npm run eval:codes -- CORPUS_DIRECTORY [--output FILE]';
 

@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import sharp from 'sharp';
-import { prepareZXingModule } from 'zxing-wasm/reader';
-
 import { readRgbaPixels } from '@/imaging/skia';
 import type { ImageDecoder } from '@/platform/decoding/types';
+import sharp from 'sharp';
+import { prepareZXingModule } from 'zxing-wasm/reader';
 
 import { decodeRgbaPixels, getFirstPassSize } from '../browser/decoding/zxingDecoder';
 

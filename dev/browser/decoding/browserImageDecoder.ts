@@ -1,8 +1,7 @@
-import { prepareZXingModule } from 'zxing-wasm/reader';
-
 import { readRgbaPixels } from '@/imaging/skia';
 import { transcodeImageFile } from '@/platform/decoding/transcodeImageFile';
 import type { ImageDecoder } from '@/platform/decoding/types';
+import { prepareZXingModule } from 'zxing-wasm/reader';
 
 import { ZXING_MODULE_OVERRIDES } from '../barcodeDetector';
 import { browserFileStore } from '../browserFileStore';

@@ -1,8 +1,7 @@
-import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
-
 import { reduceToPixelCount } from '@/domain/codes/imageLimits';
 import type { DecoderResult } from '@/domain/codes/normalizeDecodedCode';
 import type { Size } from '@/domain/geometry';
+import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
 
 const MAX_FIRST_PASS_PIXEL_COUNT = 8_000_000;
 

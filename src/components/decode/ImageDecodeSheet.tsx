@@ -16,7 +16,12 @@ import { CodeList } from './CodeList';
 /** A decode that ends sooner shows no progress, so that the sheet does not flash. */
 const PROGRESS_DELAY_MS = 300;
 
-const FAILURE_ICONS = { notFound: 'search', unreadable: 'alert-triangle', tooLarge: 'maximize-2' } as const;
+const FAILURE_ICONS = {
+  notFound: 'search',
+  unreadable: 'alert-triangle',
+  tooLarge: 'maximize-2',
+  interrupted: 'alert-triangle',
+} as const;
 
 /** Shows the progress, the failure or the list of codes of an image decode. */
 export function ImageDecodeSheet({ decode }: { decode: ImageDecode }) {

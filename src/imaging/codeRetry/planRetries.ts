@@ -1,31 +1,40 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { SkiaScope } from '@/imaging/skia';
+import { readRgbaPixels, type SkiaScope } from '@/imaging/skia';
 
 import { findBarAreas } from './findBarAreas';
 import { findRegions, renderRegion } from './findRegions';
 import { createSkiaImage, type GreyPixels } from './greyPixels';
 import type { OrientedRect } from './orientedRect';
 import { redrawBars, renderStrip } from './redrawBars';
-import { RETRY_STEPS, type RetryStep } from './retrySteps';
-import { transformRegion } from './transformRegion';
+import { type BarAreaName, EVEN_CONTRAST, RETRY_STEPS, type RetryStep } from './retrySteps';
+import { amplifyDetail, transformRegion } from './transformRegion';
 
 /** Renders one transformed copy, or returns null when its step does not apply to its region. */
 type RetryRenderer = (scope: SkiaScope) => SkImage | null;
 
-/** The steps of a region share its pixels and strips, each of which is computed on first use. */
+/** The steps of a region share its pixels, bar areas and strips, each of which is computed on first use. */
 function createRegionRenderer(source: SkImage, rect: OrientedRect) {
-  let pixels: GreyPixels | undefined;
+  let regionPixels: GreyPixels | undefined;
   let barAreas: OrientedRect[] | undefined;
-  const strips: GreyPixels[] = [];
+  let faintBarAreas: OrientedRect[] | undefined;
+  const strips: Partial<Record<BarAreaName, GreyPixels>> = {};
+
+  function getBarArea(scope: SkiaScope, pixels: GreyPixels, name: BarAreaName): OrientedRect | undefined {
+    if (name !== 'faint') return (barAreas ??= findBarAreas(pixels))[name === 'best' ? 0 : 1];
+    faintBarAreas ??= findBarAreas(
+      readRgbaPixels(amplifyDetail(scope, createSkiaImage(scope, pixels), EVEN_CONTRAST)),
+    );
+    return faintBarAreas[0];
+  }
+
   return (scope: SkiaScope, step: RetryStep): SkImage | null => {
-    pixels ??= renderRegion(scope, source, rect);
-    if ('transform' in step) return transformRegion(scope, pixels, step.transform);
-    const { bars, areaIndex = 0 } = step;
-    barAreas ??= findBarAreas(pixels);
-    if (areaIndex >= barAreas.length) return null;
-    strips[areaIndex] ??= renderStrip(scope, pixels, barAreas[areaIndex]);
-    return createSkiaImage(scope, redrawBars(strips[areaIndex], bars));
+    const pixels = (regionPixels ??= renderRegion(scope, source, rect));
+    const area = step.area && getBarArea(scope, pixels, step.area);
+    if ('transform' in step) return transformRegion(scope, pixels, { angle: area?.angle, ...step.transform });
+    if (!area) return null;
+    const strip = (strips[step.area] ??= renderStrip(scope, pixels, area));
+    return createSkiaImage(scope, redrawBars(strip, step.bars));
   };
 }
 

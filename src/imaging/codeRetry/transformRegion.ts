@@ -18,7 +18,7 @@ const MAX_ENLARGED_PIXEL_COUNT = 1_000_000;
 const MARGIN_RATIO = 0.04;
 
 /** Amplifies the difference between two blurs of an image. Sigmas are in pixels of the region. */
-interface DetailFilter {
+export interface DetailFilter {
   noiseSigma: number;
   baseSigma: number;
   gain: number;
@@ -28,7 +28,8 @@ interface DetailFilter {
 
 export interface TransformStep {
   scale?: number;
-  degrees?: number;
+  /** In radians. */
+  angle?: number;
   isInverted?: boolean;
   filter?: DetailFilter;
 }
@@ -53,7 +54,7 @@ function blurImage(scope: SkiaScope, image: SkImage, sigma: number): SkImage {
   });
 }
 
-function amplifyDetail(scope: SkiaScope, image: SkImage, filter: DetailFilter): SkImage {
+export function amplifyDetail(scope: SkiaScope, image: SkImage, filter: DetailFilter): SkImage {
   return drawImage(scope, getImageSize(image), (canvas, drawingScope) => {
     const { skia, own } = drawingScope;
     const blurs = [filter.noiseSigma, filter.baseSigma].map((sigma) =>
@@ -77,11 +78,11 @@ function amplifyDetail(scope: SkiaScope, image: SkImage, filter: DetailFilter): 
 export function transformRegion(
   scope: SkiaScope,
   pixels: GreyPixels,
-  { scale = 1, degrees = 0, isInverted, filter }: TransformStep,
+  { scale = 1, angle = 0, isInverted, filter }: TransformStep,
 ): SkImage {
   const original = createSkiaImage(scope, pixels);
   const image = filter ? amplifyDetail(scope, original, filter) : original;
-  const bounds = getImageRect(pixels, (degrees * Math.PI) / 180);
+  const bounds = getImageRect(pixels, angle);
   const margins = 2 * Math.ceil(MARGIN_RATIO * Math.max(pixels.width, pixels.height));
   const rect = { ...bounds, width: bounds.width + margins, height: bounds.height + margins };
   const maxScale = Math.max(1, getScaleForPixelCount(rect, MAX_ENLARGED_PIXEL_COUNT));

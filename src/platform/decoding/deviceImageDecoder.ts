@@ -6,10 +6,10 @@ import type { DecoderResult } from '@/domain/codes/normalizeDecodedCode';
 import { IMAGE_FORMATS } from '@/imaging/skia';
 import { deviceFileStore } from '@/platform/files/deviceFileStore';
 
-import { ScanwrenNative } from '../../../modules/scanwren-native';
 import { transcodeImageFile } from './transcodeImageFile';
 import type { ImageDecoder } from './types';
 import { writeTemporaryImage } from './writeTemporaryImage';
+import { ScanwrenNative } from '../../../modules/scanwren-native';
 
 /** `scanFromURLAsync` reads only QR codes on iOS, and rejects on Android phones without the Play Store. */
 function decodeFile(uri: string): Promise<DecoderResult[]> {

@@ -4,6 +4,7 @@ import { createCodeConfirmer } from '@/domain/codes/createCodeConfirmer';
 import { normalizeDecodedCodes } from '@/domain/codes/normalizeDecodedCode';
 import { isTruncatedImage } from '@/domain/documents/photoBytes';
 import type { DecodedCode } from '@/domain/scan';
+import { createRasterImage } from '@/imaging/codeRetry/createRasterImage';
 import { planRetries } from '@/imaging/codeRetry/planRetries';
 import { runInSkiaScope, type SkiaApi } from '@/imaging/skia';
 import type { ImageDecoder } from '@/platform/decoding/types';
@@ -11,14 +12,6 @@ import type { ImageDecoder } from '@/platform/decoding/types';
 import type { DecodeOptions, DecodeOutcome, DecodeServices } from './types';
 
 const RETRY_BUDGET_MS = 3000;
-
-/** Returns null for an encoding that Skia lacks. An encoded image would be decoded again for every region. */
-function createRasterImage(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
-  return runInSkiaScope(skia, ({ own }) => {
-    const encodedImage = skia.Image.MakeImageFromEncoded(own(skia.Data.fromBytes(bytes)));
-    return encodedImage && own(encodedImage).makeNonTextureImage();
-  });
-}
 
 async function runRetries(
   imageDecoder: ImageDecoder,
