@@ -1,10 +1,8 @@
-import { useState } from 'react';
-
 import { Chip } from '@/components/primitives/Chip';
 import { useServices } from '@/contexts/ServicesContext';
+import { useState } from 'react';
 
 import { FakeAuthenticator } from '../FakeAuthenticator';
-
 import { PanelSection } from './PanelSection';
 
 const OPTIONS = [

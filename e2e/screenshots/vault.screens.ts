@@ -1,6 +1,6 @@
+import { defineScreens } from './defineScreens';
 import { expect } from '../support/fixtures';
 import { createBackupFile, enterPin, TEST_PASSPHRASE, TEST_SEED } from '../support/vaultDriver';
-import { defineScreens } from './defineScreens';
 
 const LONG_LABEL = 'Signing key for the hardware wallet in the bank’s deposit box';
 

@@ -1,5 +1,5 @@
-import { encryptBackup } from '../../src/security/backupFormat';
 import { expect } from './fixtures';
+import { encryptBackup } from '../../src/security/backupFormat';
 
 export const TEST_PIN = '482915';
 export const TEST_SEED = 'legal winner thank year wave sausage worth useful legal winner thank yellow';

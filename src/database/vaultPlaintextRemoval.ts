@@ -13,3 +13,8 @@ export async function deleteScansByValue(database: SqlExecutor, values: string[]
 export function purgeDeletedRows(database: SqlExecutor): Promise<void> {
   return database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
+
+/** Removes the stale copies that B-tree rebalancing leaves in unused page space, which `secure_delete` misses. */
+export function rebuildDatabase(database: SqlExecutor): Promise<void> {
+  return database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+}

@@ -16,7 +16,9 @@ export function SecretValue({ value, isRevealed }: { value: string; isRevealed: 
   return (
     <View
       style={styles.grid}
-      {...(!isRevealed && { accessible: true, role: 'img', 'aria-label': t('vault.item.hidden') })}
+      accessible={!isRevealed}
+      role={isRevealed ? undefined : 'img'}
+      aria-label={isRevealed ? undefined : t('vault.item.hidden')}
     >
       {seedWords ? (
         seedWords.map((word, index) => (
@@ -24,7 +26,7 @@ export function SecretValue({ value, isRevealed }: { value: string; isRevealed: 
             <Text variant="label" color="textMuted" align="right" style={styles.number}>
               {index + 1}
             </Text>
-            <Text variant="bodyStrong" color={isRevealed ? 'text' : 'textMuted'}>
+            <Text variant="bodyStrong" color={isRevealed ? 'text' : 'textMuted'} style={styles.word}>
               {isRevealed ? word : PASSWORD_MASK}
             </Text>
           </View>
@@ -44,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cell: { borderRadius: RADIUS.control, backgroundColor: colors.surfaceRaised },
   wordCell: {
-    minWidth: '48%',
+    flexBasis: '40%',
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,5 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.sm,
   },
   valueCell: { flex: 1, padding: 14 },
+  word: { flexShrink: 1 },
   number: { minWidth: 18 },
 }));

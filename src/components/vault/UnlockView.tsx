@@ -6,7 +6,6 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { VaultConfig } from '@/domain/vault';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useLockoutSeconds } from '@/hooks/vault/useLockoutSeconds';
-import { MAX_PIN_ATTEMPTS } from '@/security/lockout';
 import { unlockWithBiometrics, unlockWithPin } from '@/services/vault/unlockVault';
 import { requestChoice } from '@/store/choiceStore';
 import { useVaultStore } from '@/store/vaultStore';
@@ -35,11 +34,12 @@ export function UnlockView({ config, onReset }: { config: VaultConfig; onReset()
     setError(remainingAttempts ? t('vault.unlock.wrongPin', { count: remainingAttempts }) : undefined);
   };
 
-  const tryBiometrics = async () => {
+  const tryBiometrics = () => {
     useVaultStore.setState({ shouldPromptBiometrics: false });
-    const outcome = await unlockWithBiometrics(services).catch(reportFailure);
-    if (outcome === 'unavailable') setError(t('vault.biometrics.unavailable'));
-    return outcome === 'success';
+    return unlockWithBiometrics(services).then((outcome) => {
+      if (outcome === 'unavailable') setError(t('vault.biometrics.unavailable'));
+      return outcome === 'success';
+    }, reportFailure);
   };
 
   const recoverAccess = async () => {

@@ -12,8 +12,8 @@ import { Screen } from '@/components/primitives/Screen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DecodedCode } from '@/domain/scan';
-import { formatRelativeDay } from '@/i18n/formatDate';
 import { useAppStatus } from '@/hooks/useAppStatus';
+import { formatRelativeDay } from '@/i18n/formatDate';
 import {
   confirmAndDeleteItem,
   getItemLabel,

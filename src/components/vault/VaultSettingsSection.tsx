@@ -72,9 +72,7 @@ export function VaultSettingsSection() {
           tint={TINTS.violet}
           title={t(config ? 'vault.settings.changePin' : 'vault.setup.title')}
           hasChevron
-          onPress={() =>
-            config ? useVaultStore.setState({ isChangingPin: true }) : requestSession(services)
-          }
+          onPress={() => (config ? useVaultStore.setState({ isChangingPin: true }) : requestSession())}
         />
         {config && (
           <MenuRow

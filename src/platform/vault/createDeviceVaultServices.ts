@@ -3,9 +3,9 @@ import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
-import { ScanwrenNative } from '../../../modules/scanwren-native';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import type { VaultServices, WebCrypto } from './types';
+import { ScanwrenNative } from '../../../modules/scanwren-native';
 
 // `requireAuthentication` is omitted: the PIN could not read such a key, and a new fingerprint destroys it.
 const KEYSTORE_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { SqlExecutor } from '@/database/types';
 import { readVaultItems, writeVaultItems } from '@/database/vaultItemRepository';
-import { deleteScansByValue, purgeDeletedRows } from '@/database/vaultPlaintextRemoval';
+import { deleteScansByValue, purgeDeletedRows, rebuildDatabase } from '@/database/vaultPlaintextRemoval';
 import type { DecodedCode, ScanRecord } from '@/domain/scan';
 import { createUniqueLabel, type VaultItem } from '@/domain/vault';
 import { decryptCode, encryptItem } from '@/security/itemCipher';
@@ -56,10 +56,10 @@ async function writeCodes(
   });
   const summaries = items.map(({ id, kind, label, createdAt }) => ({ id, kind, label, createdAt }));
   updateSessionItems((storedSummaries) => [...summaries, ...storedSummaries]);
-  if (deletedScanCount > 0) {
-    incrementScanRevision();
-    await purgeDeletedRows(database).catch(() => undefined);
-  }
+  if (deletedScanCount > 0) incrementScanRevision();
+  // The items are committed, so a failed clean-up is not a failed save. The next launch repeats the purge.
+  await purgeDeletedRows(database).catch(() => undefined);
+  if (deletedScanCount > 0) rebuildDatabase(database).catch(() => undefined);
   showToast(items.length > 0 ? t('vault.stored', { count: items.length }) : t('vault.alreadyStored'));
 }
 
@@ -75,7 +75,7 @@ export async function storeCodesInVault(
   if (isStoring) return false;
   isStoring = true;
   try {
-    const session = await requestSession(services);
+    const session = await requestSession();
     if (session) await writeCodes(services, session, codes, writeAlongside);
     return session !== null;
   } catch {

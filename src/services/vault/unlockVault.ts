@@ -14,7 +14,6 @@ import { useVaultStore, type VaultSession } from '@/store/vaultStore';
 
 import {
   enqueueConfigTask,
-  loadVault,
   readClocks,
   requireConfig,
   requireKeys,
@@ -86,10 +85,9 @@ export async function unlockWithBiometrics(services: VaultAccessServices): Promi
 }
 
 /** Shows PIN setup or the lock screen if needed. Resolves to null when the user cancels. */
-export async function requestSession(services: VaultAccessServices): Promise<VaultSession | null> {
+export async function requestSession(): Promise<VaultSession | null> {
   const { session } = useVaultStore.getState();
   if (session) return session;
-  await loadVault(services);
   useVaultStore.getState().settleSessionRequest?.(null);
   return new Promise((resolve) => {
     const settleSessionRequest = (result: VaultSession | null) => {

@@ -14,7 +14,7 @@ import { confirmBiometrics } from './vaultSetup';
 /** Resolves to true when no vault exists, or once the user has unlocked it. */
 export async function authorizeWeakening(services: VaultAccessServices): Promise<boolean> {
   await loadVault(services);
-  return useVaultStore.getState().status === 'needsSetup' || (await requestSession(services)) !== null;
+  return useVaultStore.getState().status === 'needsSetup' || (await requestSession()) !== null;
 }
 
 function saveConfigChanges(services: VaultAccessServices, changes: Partial<VaultConfig>): Promise<void> {
@@ -29,14 +29,14 @@ export async function setAutoLockSeconds(
 ): Promise<void> {
   const { config } = useVaultStore.getState();
   const isStricter = config !== null && autoLockSeconds < config.autoLockSeconds;
-  if (isStricter || (await requestSession(services))) await saveConfigChanges(services, { autoLockSeconds });
+  if (isStricter || (await requestSession())) await saveConfigChanges(services, { autoLockSeconds });
 }
 
 export async function setBiometricEnabled(
   services: VaultAccessServices,
   biometricEnabled: boolean,
 ): Promise<void> {
-  if (biometricEnabled && !((await requestSession(services)) && (await confirmBiometrics(services)))) return;
+  if (biometricEnabled && !((await requestSession()) && (await confirmBiometrics(services)))) return;
   await saveConfigChanges(services, { biometricEnabled });
 }
 

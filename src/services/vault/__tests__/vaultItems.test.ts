@@ -1,0 +1,139 @@
+import { insertScans } from '@/database/scanRepository';
+import { readVaultItems } from '@/database/vaultItemRepository';
+import { parseBackup } from '@/security/backupFormat';
+import { useChoiceStore } from '@/store/choiceStore';
+import { useMessageStore } from '@/store/messageStore';
+import { lockVault } from '@/store/vaultStore';
+
+import { moveScanToVault, storeCodesInVault } from '../storeInVault';
+import { unlockWithPin } from '../unlockVault';
+import { createBackup, importBackup } from '../vaultBackup';
+import { confirmAndDeleteItem, renameItem, searchItems } from '../vaultItems';
+import { createUnlockedVault, getState, injectWriteFault, PIN, readCodes, SEED, WIFI } from './testVault';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+const PASSPHRASE = 'four quiet harbour lamps';
+
+const getItems = () => getState().session.items;
+const getLabels = (items = getItems()) => items.map(({ label }) => label);
+const createRecord = (code, index) => ({
+  ...code,
+  id: `scan-${index}`,
+  type: 'text',
+  category: 'text',
+  starred: false,
+  source: 'camera',
+  createdAt: new Date(index * 1000).toISOString(),
+});
+
+let services;
+const readScanValues = async () =>
+  (await services.database.getAllAsync('SELECT value FROM scans', [])).map(({ value }) => value);
+
+beforeEach(async () => {
+  services = await createUnlockedVault();
+});
+
+describe('storing', () => {
+  test('stores each value once, under a unique label that holds no secret', async () => {
+    const otherSeed = { ...SEED, value: 'zoo '.repeat(12) };
+    const storeCodes = () => storeCodesInVault(services, [SEED, WIFI, otherSeed, SEED]);
+    expect(await Promise.all([storeCodes(), storeCodes()])).toEqual([true, false]);
+    expect(await storeCodes()).toBe(true);
+    expect(await readCodes(services)).toEqual([SEED, WIFI, otherSeed]);
+    expect(getLabels()).toEqual(['Seed phrase', 'Harbour', 'Seed phrase (2)']);
+    expect(getItems().map(({ kind }) => kind)).toEqual(['seed', 'wifi', 'seed']);
+    for (const text of ['sausage', 'Harbour', PIN]) expect(services.findFilesContaining(text)).toEqual([]);
+  });
+
+  test('a locked vault stores after unlocking, and nothing when cancelled', async () => {
+    lockVault('manual');
+    const cancelledResult = storeCodesInVault(services, [WIFI]);
+    getState().settleSessionRequest(null);
+    expect(await cancelledResult).toBe(false);
+    const storedResult = storeCodesInVault(services, [SEED]);
+    await unlockWithPin(services, PIN);
+    expect(await storedResult).toBe(true);
+    expect(await readCodes(services)).toEqual([SEED]);
+  });
+
+  test.each(['INSERT ON vault_items', 'INSERT ON scans', 'DELETE ON scans'])(
+    'a failed %s leaves the previous state and shows an error',
+    async (event) => {
+      await insertScans(services.database, [createRecord(WIFI, 0)]);
+      await injectWriteFault(services, event);
+      const writeAlongside = (transaction) =>
+        insertScans(transaction, [createRecord({ ...WIFI, value: 'a' }, 1)]);
+      expect(await storeCodesInVault(services, [WIFI], writeAlongside)).toBe(false);
+      expect([await readVaultItems(services.database), getItems()]).toEqual([[], []]);
+      expect(await readScanValues()).toEqual([WIFI.value]);
+      expect(useMessageStore.getState().snackbar.message).toMatch('Couldn’t save');
+    },
+  );
+
+  test('moving a scan removes every copy of its value, including one in unused page space', async () => {
+    const code = { ...WIFI, value: 'door\0code tide-table-42' };
+    const records = [code, { ...WIFI, value: 'door' }, code, code].map(createRecord);
+    await insertScans(services.database, records);
+    await services.database.execAsync(
+      "PRAGMA secure_delete = OFF; DELETE FROM scans WHERE id = 'scan-0'; PRAGMA secure_delete = ON",
+    );
+    expect(services.findFilesContaining('tide-table-42')).not.toEqual([]);
+    expect(await moveScanToVault(services, records[2])).toBe(true);
+    expect(await readScanValues()).toEqual(['door']);
+    expect(services.findFilesContaining('tide-table-42')).toEqual([]);
+    expect(await readCodes(services)).toEqual([code]);
+  });
+});
+
+describe('stored items', () => {
+  beforeEach(() => storeCodesInVault(services, [SEED, WIFI]));
+  const exportBackup = async () => parseBackup((await createBackup(services, PASSPHRASE)).bytes);
+
+  test('search matches labels and kinds in any word order, and never values', async () => {
+    await renameItem(services.database, getItems()[0], 'Épargne');
+    expect(getLabels(searchItems(getItems(), ' SEED epar'))).toEqual(['Épargne']);
+    expect(getLabels(searchItems(getItems(), 'wifi'))).toEqual(['Harbour']);
+    expect(searchItems(getItems(), 'sausage')).toEqual([]);
+  });
+
+  test('locking cancels a deletion that awaits confirmation', async () => {
+    const pendingDeletion = confirmAndDeleteItem(services.database, getItems()[0].id);
+    lockVault('automatic');
+    await pendingDeletion;
+    expect(useChoiceStore.getState().pendingChoice).toBeNull();
+    expect(await readVaultItems(services.database)).toHaveLength(2);
+  });
+
+  test('a backup restores under another key, completely or not at all', async () => {
+    const backup = await exportBackup();
+    const otherPhone = await createUnlockedVault();
+    await expect(importBackup(otherPhone, backup, 'wrong')).rejects.toMatchObject({
+      reason: 'cannotDecrypt',
+    });
+    const removeFault = await injectWriteFault(otherPhone, "INSERT ON vault_items WHEN NEW.kind = 'wifi'");
+    await expect(importBackup(otherPhone, backup, PASSPHRASE)).rejects.toMatchObject({
+      message: 'disk full',
+    });
+    expect(await readVaultItems(otherPhone.database)).toEqual([]);
+    await removeFault();
+    expect(await importBackup(otherPhone, backup, PASSPHRASE)).toEqual({
+      added: 2,
+      repaired: 0,
+      unchanged: 0,
+    });
+    expect(await readCodes(otherPhone)).toEqual([SEED, WIFI]);
+  });
+
+  test('an export omits a damaged item, and an import repairs it and keeps a renamed one', async () => {
+    const backup = await exportBackup();
+    await renameItem(services.database, getItems()[0], 'Savings');
+    await services.database.execAsync("UPDATE vault_items SET iv = label_iv WHERE kind = 'wifi'");
+    expect(await readCodes(services)).toEqual([SEED, null]);
+    expect((await createBackup(services, PASSPHRASE)).damagedCount).toBe(1);
+    expect(await importBackup(services, backup, PASSPHRASE)).toEqual({ added: 0, repaired: 1, unchanged: 1 });
+    expect(await readCodes(services)).toEqual([SEED, WIFI]);
+    expect(getLabels()).toEqual(['Savings', 'Harbour']);
+  });
+});
