@@ -17,10 +17,12 @@ function createAppDriver(page) {
       await app.waitUntilReady();
     },
     async reload() {
+      // Statements run in order, so this one completes after every pending write.
+      await app.queryRows('SELECT 1');
       await page.reload();
       await app.waitUntilReady();
     },
-    waitUntilReady: () => page.waitForFunction(() => window.scanwrenDev?.services, null, { timeout: 90_000 }),
+    waitUntilReady: () => page.waitForFunction(() => window.scanwrenDev?.services, null, { timeout: 45_000 }),
     /** Puts an encoded image in front of the camera; null empties the picture. */
     showImage: (imageBuffer) =>
       page.evaluate((url) => window.testWebcam.showImage(url), createDataUrl(imageBuffer)),

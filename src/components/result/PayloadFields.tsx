@@ -13,7 +13,15 @@ import { listPayloadFields } from './listPayloadFields';
 
 const MAX_FIELD_LINES = 5;
 
-export function PayloadFields({ payload, isRevealed }: { payload: ParsedPayload; isRevealed: boolean }) {
+export function PayloadFields({
+  payload,
+  isRevealed,
+  isSelectable = false,
+}: {
+  payload: ParsedPayload;
+  isRevealed: boolean;
+  isSelectable?: boolean;
+}) {
   const { t } = useTranslation();
   const services = useServices();
   const fields = listPayloadFields(payload, isRevealed, t);
@@ -26,7 +34,7 @@ export function PayloadFields({ payload, isRevealed }: { payload: ParsedPayload;
             {label}
           </Text>
           <Text
-            selectable
+            selectable={isSelectable}
             variant={name === 'amount' ? 'subtitle' : 'body'}
             numberOfLines={MAX_FIELD_LINES}
             style={styles.value}

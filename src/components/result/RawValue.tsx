@@ -16,11 +16,12 @@ const URL_PARTS = /^(\s*https?:\/\/[/\\]*(?:[^/\\?#]*@)?)([^/\\?#]+)([^]*)$/i;
 interface RawValueProps {
   text: string;
   isUrl: boolean;
+  isSelectable: boolean;
   /** A button shown beside the text. */
   action?: ReactNode;
 }
 
-export function RawValue({ text, isUrl, action }: RawValueProps) {
+export function RawValue({ text, isUrl, isSelectable, action }: RawValueProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,7 +34,7 @@ export function RawValue({ text, isUrl, action }: RawValueProps) {
   const hostEnd = prefix.length + host.length;
   return (
     <View style={styles.box}>
-      <Text selectable color="textSecondary" style={styles.text}>
+      <Text selectable={isSelectable} color="textSecondary" style={styles.text}>
         {visibleText.slice(0, prefix.length)}
         {host !== '' && <Text variant="bodyStrong">{visibleText.slice(prefix.length, hostEnd)}</Text>}
         {visibleText.slice(hostEnd)}

@@ -46,12 +46,13 @@ export function ResultContent({ result, description, onClose }: ResultContentPro
   const storage = result.origin === 'scan' ? result.storage : 'stored';
   const maskedValue = isSecret ? SECRET_MASK : maskWifiPassword(record.value);
   const hasMask = maskedValue !== record.value;
+  // Such a value is copied only through the Copy button, which clears the clipboard later.
+  const isConfidential = hasMask || sensitiveKind !== null;
 
   useScreenProtection(hasMask && (isRevealed || isShowingCode));
   useAnnouncement(`${typeName}: ${title}`);
 
-  const copyValue = () =>
-    void (sensitiveKind || hasMask ? copySecret(services, record.value) : copyText(record.value));
+  const copyValue = () => void (isConfidential ? copySecret(services, record.value) : copyText(record.value));
   const shareValue = () => runExternalAction('share', () => services.shareText(record.value), copyValue);
   const moveToVault = async () => {
     if (await moveScanToVault(services, record)) onClose();
@@ -59,10 +60,11 @@ export function ResultContent({ result, description, onClose }: ResultContentPro
 
   return (
     <>
-      <PayloadFields payload={payload} isRevealed={isRevealed} />
+      <PayloadFields isSelectable={!isConfidential} payload={payload} isRevealed={isRevealed} />
       <RawValue
         text={isRevealed ? record.value : maskedValue}
         isUrl={payload.type === 'url'}
+        isSelectable={!isConfidential}
         action={hasMask && <RevealButton isRevealed={isRevealed} onChange={setIsRevealed} />}
       />
       {!isSecret && <PayloadActions payload={payload} onCopy={copyValue} />}
@@ -89,7 +91,7 @@ export function ResultContent({ result, description, onClose }: ResultContentPro
           {t('result.incognito')}
         </Text>
       )}
-      {!sensitiveKind && !hasMask && (
+      {!isConfidential && (
         <>
           <RecommendationCard payload={payload} />
           <AdBanner slot="result" />

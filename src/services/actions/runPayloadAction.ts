@@ -12,22 +12,20 @@ import {
   listIosUpiApps,
 } from '@/domain/actions/actionUrls';
 import type { EventFields, ParsedPayload, WifiFields } from '@/domain/payload/types';
-import type { ActionServices } from '@/platform/actions/types';
+import type { AppServices } from '@/platform/services';
+import { copySecret } from '@/services/vault/copySecret';
 import { runWithSystemUi } from '@/services/systemUi';
 import { requestChoice } from '@/store/choiceStore';
 import { showSnackbar, showToast } from '@/store/messageStore';
 
-import { copyText } from './copyText';
 import { runExternalAction } from './runExternalAction';
 
-async function joinWifi(
-  { joinWifi: requestJoin, openWifiSettings }: ActionServices,
-  network: WifiFields,
-): Promise<void> {
-  const outcome = await requestJoin(network).catch(() => 'unsupported');
+async function joinWifi(services: AppServices, network: WifiFields): Promise<void> {
+  const { openWifiSettings } = services;
+  const outcome = await services.joinWifi(network).catch(() => 'unsupported');
   if (outcome === 'accepted') showToast(t('actions.wifiAdded'));
   if (outcome !== 'unsupported') return;
-  if (network.password) await copyText(network.password);
+  if (network.password) await copySecret(services, network.password);
   showSnackbar({
     message: t(network.password ? 'actions.joinWithPassword' : 'actions.joinInSettings'),
     action: openWifiSettings && {
@@ -37,7 +35,7 @@ async function joinWifi(
   });
 }
 
-async function addEvent(services: ActionServices, event: EventFields): Promise<void> {
+async function addEvent(services: AppServices, event: EventFields): Promise<void> {
   if ((await services.openEventForm(event)) === 'opened') return;
   showSnackbar({
     message: t('actions.calendarDenied'),
@@ -56,13 +54,13 @@ async function selectIosUpiUrl(uri: string): Promise<string | null> {
   });
 }
 
-async function payUpi(services: ActionServices, uri: string): Promise<void> {
+async function payUpi(services: AppServices, uri: string): Promise<void> {
   const url = Platform.OS === 'ios' ? await selectIosUpiUrl(uri) : createUpiUrl(uri);
   if (url) await services.openUrl(url);
 }
 
 async function openPayload(
-  services: ActionServices,
+  services: AppServices,
   { type, fields }: Exclude<ParsedPayload, { type: 'text' }>,
 ): Promise<unknown> {
   switch (type) {
@@ -91,7 +89,7 @@ async function openPayload(
 
 /** Runs the primary action of `payload`. `onCopy` is the action for text, and is offered when no app responds. */
 export async function runPayloadAction(
-  services: ActionServices,
+  services: AppServices,
   payload: ParsedPayload,
   onCopy: () => void,
 ): Promise<void> {
