@@ -36,3 +36,22 @@ export async function readRenderedPages(page, documentId) {
   }, documentId);
   return encodedPages.map((bytes) => Buffer.from(bytes));
 }
+
+/** Presses the centre of `locator`, holds for `holdMs` and moves by `offset`. The caller releases the button. */
+export async function startDrag(locator, offset, holdMs = 0) {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await mouse.down();
+  await locator.page().waitForTimeout(holdMs);
+  await mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 8 });
+}
+
+/** Makes `files.writeBytes` fail as on a full disk, or restores it. */
+export function setDiskFull(page, isFull) {
+  return page.evaluate((shouldFail) => {
+    const { files } = window.scanwrenDev.services;
+    window.originalWriteBytes ??= files.writeBytes;
+    files.writeBytes = shouldFail ? () => Promise.reject(new Error('ENOSPC')) : window.originalWriteBytes;
+  }, isFull);
+}

@@ -34,3 +34,7 @@ export function setPageFailed(pageId: string, hasFailed: boolean): void {
     failedPageIds: [...failedPageIds.filter((id) => id !== pageId), ...(hasFailed ? [pageId] : [])],
   }));
 }
+
+export function useHasPageFailed(pageId: string): boolean {
+  return useDocumentStore(({ failedPageIds }) => failedPageIds.includes(pageId));
+}

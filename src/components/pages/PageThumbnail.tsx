@@ -5,44 +5,37 @@ import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { fitSize, rotateSize } from '@/domain/documents/pageGeometry';
 import type { Page } from '@/domain/documents/types';
 import type { Size } from '@/domain/geometry';
-import { useFileUri } from '@/hooks/documents/useFileUri';
-import { getRenderPath } from '@/services/documents/pageFiles';
-import { useDocumentStore } from '@/store/documentStore';
+import { useRenderSource } from '@/hooks/documents/useRenderSource';
+import { useHasPageFailed } from '@/store/documentStore';
 
-import { PAPER_STYLE } from './paperStyle';
-import { RotatedImage } from './RotatedImage';
+import { PageImage } from './PageImage';
 
 /** The page's thumbnail, centred in a box of the given size. Decorative: the parent supplies the name. */
 export function PageThumbnail({ page, ...box }: Size & { page: Page }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { render } = page;
-  const uri = useFileUri(render && getRenderPath(page, render.edits, 'thumbnail'));
-  const hasFailed = useDocumentStore(({ failedPageIds }) => failedPageIds.includes(page.id));
-  if (!render) {
+  const source = useRenderSource(page, 'thumbnail');
+  const hasFailed = useHasPageFailed(page.id);
+  if (source) {
+    const size = fitSize(rotateSize(source, page.rotation - source.edits.rotation), box);
     return (
-      <View aria-hidden style={[styles.box, styles.placeholder, box]}>
-        {hasFailed ? (
-          <Icon name="alert-circle" color="errorText" />
-        ) : (
-          <ActivityIndicator color={colors.textMuted} />
-        )}
+      <View aria-hidden style={[styles.box, box]}>
+        <PageImage key={page.id} source={source} rotation={page.rotation} size={size} />
       </View>
     );
   }
-  // The view turns the last render, so that a rotation shows before it is rendered.
-  const degrees = page.rotation - render.edits.rotation;
-  const size = fitSize(rotateSize(render, degrees), box);
   return (
-    <View aria-hidden style={[styles.box, box]}>
-      <View style={[PAPER_STYLE, size]}>
-        {uri && <RotatedImage key={uri} uri={uri} size={size} degrees={degrees} />}
-      </View>
+    <View aria-hidden style={[styles.box, styles.placeholder, box]}>
+      {hasFailed ? (
+        <Icon name="alert-circle" color="errorText" />
+      ) : (
+        !page.render && <ActivityIndicator color={colors.textMuted} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   box: { alignItems: 'center', justifyContent: 'center' },
-  placeholder: { borderRadius: PAPER_STYLE.borderRadius, backgroundColor: colors.surfaceRaised },
+  placeholder: { borderRadius: 3, backgroundColor: colors.surfaceRaised },
 }));

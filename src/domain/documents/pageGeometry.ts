@@ -31,3 +31,17 @@ export function rotateSize({ width, height }: Size, degrees: number): Size {
   'worklet';
   return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }
+
+/** Reorders `corners` to start with the one that is top-left after a clockwise rotation by `degrees` (0..360). */
+export function reorderCorners(corners: Quad, degrees: number): Quad {
+  'worklet';
+  return corners.map((_, index) => corners[(index + 4 - degrees / 90) % 4]) as Quad;
+}
+
+/** Returns normalised `corners` as they lie in the photo after a clockwise rotation by `degrees` (0..360). */
+export function rotateQuad(corners: Quad, degrees: number): Quad {
+  let quad = reorderCorners(corners, degrees);
+  for (let angle = 0; angle < degrees; angle += 90)
+    quad = quad.map(({ x, y }) => ({ x: 1 - y, y: x })) as Quad;
+  return quad;
+}

@@ -1,4 +1,4 @@
-import { limitLongSide } from '@/domain/documents/pageGeometry';
+import { limitLongSide, reorderCorners } from '@/domain/documents/pageGeometry';
 import { PAGE_FILTERS, type PageEdits, type PageFilter } from '@/domain/documents/types';
 import type { Quad, Size } from '@/domain/geometry';
 
@@ -64,9 +64,7 @@ function renderPage(
 ): EncodedImage[] {
   'worklet';
   // Starting from another corner rotates the page within the warp, without a second resampling.
-  const corners = edits.corners.map(
-    (_, index) => edits.corners[(index + 4 - edits.rotation / 90) % 4],
-  ) as Quad;
+  const corners = reorderCorners(edits.corners, edits.rotation);
   const [page] = applyFilters(scope, warpPage(scope, originalBytes, corners, outputs[0].longSide), [
     edits.filter,
   ]);

@@ -12,12 +12,12 @@ const STROKE_RADIUS = 2;
 /** Limits the brightening of a page without bare paper, whose light is taken as uniform. */
 const MIN_UNIFORM_BRIGHTNESS = 170;
 /** Where the B&W threshold lies between the darkest nearby ink (0) and its background (1). */
-const THRESHOLD_POSITION = 0.48;
+const THRESHOLD_POSITION = 0.45;
 /** A mark must be this much darker than its background to turn black: a fraction plus a noise margin. */
 const MIN_INK_CONTRAST = 0.085;
 const NOISE_MARGIN = 5;
 /** A filled area darker than this fraction of the paper turns black as a whole. */
-const SOLID_BLACK_RATIO = 0.42;
+const SOLID_BLACK_RATIO = 0.5;
 
 export interface Lighting extends Size {
   /** RGBA per cell: the colour that bare paper has, or would have, there. */
@@ -66,8 +66,6 @@ export function estimateLighting(image: Size & { data: Uint8Array }): Lighting {
   // A morphological closing removes strokes and, unlike a blur, keeps the edges of shadows in place.
   const background = erodeGrid(dilateGrid(brightest, STROKE_RADIUS), STROKE_RADIUS);
   const colors = estimatePaperColors(background);
-  // The darker side decides at the edge of a shadow, which would otherwise leave a black line.
-  const darkestBackground = erodeGrid(background, 1).values;
   const darkestInk = erodeGrid(darkest, 1).values;
 
   const paperColors = new Uint8Array(colors.length).fill(255);
@@ -77,7 +75,7 @@ export function estimateLighting(image: Size & { data: Uint8Array }): Lighting {
   const { max, min } = Math;
   for (let cell = 0, offset = 0; offset < colors.length; cell++, offset += 4) {
     const paperBrightness = (colors[offset] + colors[offset + 1] + colors[offset + 2]) / 3;
-    const brightness = darkestBackground[cell] >>> 24;
+    const brightness = background.values[cell] >>> 24;
     const strokeThreshold = min(
       darkestInk[cell] + (brightness - darkestInk[cell]) * THRESHOLD_POSITION,
       brightness * (1 - MIN_INK_CONTRAST) - NOISE_MARGIN,

@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { ScannedDocument } from '@/domain/documents/types';
+import { discardPages } from '@/services/documents/removePages';
+import { confirmDestructiveAction } from '@/store/choiceStore';
+
+/**
+ * Deletes the pages of an incognito document when its editor closes, and asks first unless their latest state
+ * was exported. Returns the function that records an export.
+ */
+export function useIncognitoExit({ id, isIncognito, pages, updatedAt }: ScannedDocument): () => void {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useNavigation();
+  const [exportedVersion, setExportedVersion] = useState<string>();
+
+  usePreventRemove(isIncognito && pages.length > 0, async ({ data: { action } }) => {
+    const canLeave =
+      exportedVersion === updatedAt ||
+      (await confirmDestructiveAction({
+        title: t('editor.incognito.leaveTitle'),
+        message: t('editor.incognito.leaveMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('editor.incognito.keepEditing'),
+      }));
+    if (!canLeave) return;
+    navigation.dispatch(action);
+    await discardPages(
+      services,
+      id,
+      pages.map((page) => page.id),
+    );
+  });
+
+  return () => setExportedVersion(updatedAt);
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import type { Page } from '@/domain/documents/types';
+
+/** The selection follows a moved page, goes to the first added or restored page, and leaves a deleted one. */
+function getNextIndex(previousPages: Page[], previousIndex: number, pages: Page[]): number {
+  const previousIds = previousPages.map(({ id }) => id);
+  const candidates = [
+    pages.findIndex(({ id }) => !previousIds.includes(id)),
+    pages.findIndex(({ id }) => id === previousIds[previousIndex]),
+    Math.min(previousIndex, pages.length - 1),
+  ];
+  return candidates.find((index) => index >= 0) ?? 0;
+}
+
+export function usePageSelection(pages: Page[]): [number, (index: number) => void] {
+  const [knownPages, setKnownPages] = useState(pages);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  if (knownPages === pages) return [selectedIndex, setSelectedIndex];
+  const nextIndex = getNextIndex(knownPages, selectedIndex, pages);
+  setKnownPages(pages);
+  setSelectedIndex(nextIndex);
+  return [nextIndex, setSelectedIndex];
+}
