@@ -9,9 +9,9 @@ import { TINTS } from '@/constants/colors';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ParsedPayload } from '@/domain/payload/types';
 import { getRecommendation, type Recommendation } from '@/domain/recommendations/getRecommendation';
-import { runWithSystemUi } from '@/services/systemUi';
+import { copyText } from '@/services/actions/copyText';
+import { runExternalAction } from '@/services/actions/runExternalAction';
 import { useAdConditionStore } from '@/store/adStore';
-import { showSnackbar } from '@/store/messageStore';
 import { useSettingsStore } from '@/store/settingsStore';
 
 import { StableArea } from './StableArea';
@@ -22,7 +22,11 @@ function RecommendationLink({ kind, query, retailerName, url }: Recommendation) 
   const { t } = useTranslation();
   const services = useServices();
   const openSearch = () =>
-    runWithSystemUi(() => services.openUrl(url)).catch(() => showSnackbar({ message: t('ads.openFailed') }));
+    runExternalAction(
+      'recommendation',
+      () => services.openUrl(url),
+      () => void copyText(url),
+    );
   return (
     <RowGroup>
       <MenuRow

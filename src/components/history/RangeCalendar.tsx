@@ -13,6 +13,8 @@ import { listCalendarWeeks, selectRangeDay } from '@/domain/history/calendarDays
 import { DAY_PATTERN, type DayRange } from '@/domain/history/scanFilter';
 import { formatDate } from '@/i18n/formatDate';
 
+const WEEKDAY_PATTERN = 'dd';
+
 interface RangeCalendarProps {
   range: DayRange | null;
   onChange(range: DayRange): void;
@@ -100,14 +102,14 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps) {
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weeks[0].map((date) => (
           <Text key={date.day()} variant="caption" color="textMuted" align="center" style={styles.cell}>
-            {date.format('dd')}
+            {date.format(WEEKDAY_PATTERN)}
           </Text>
         ))}
       </View>
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={[styles.row, styles.week]}>
           {week.map((date) =>
-            date.isSame(month, 'month') ? (
+            date.month() === month.month() ? (
               <DayCell key={date.day()} date={date} range={range} onChange={onChange} />
             ) : (
               <View key={date.day()} style={styles.cell} />

@@ -5,7 +5,7 @@ import { EMPTY_SCAN_FILTER, type ScanFilter } from '@/domain/history/scanFilter'
 import type { ScanRecord } from '@/domain/scan';
 
 const PAGE_SIZE = 60;
-/** The UI thread gets a turn between chunks. */
+/** Bounds the JSON text that one statement returns. */
 const EXPORT_CHUNK_SIZE = 2500;
 
 /** The loaded part of the scans that match `filter`. */

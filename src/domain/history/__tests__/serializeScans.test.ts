@@ -6,9 +6,10 @@ import { serializeScans } from '../serializeScans';
 
 const createRecords = (values) =>
   values.map((value, index) => createSampleScan({ id: `id${index}`, value, starred: index % 2 === 0 }));
-const serializeText = (records, format) => Buffer.from(serializeScans(records, format)).toString('utf8');
-const parseCsv = (records) =>
-  parse(serializeText(records, 'csv'), { bom: true, columns: true, record_delimiter: '\r\n' });
+const serializeText = async (records, format) =>
+  Buffer.from(await serializeScans(records, format)).toString('utf8');
+const parseCsv = async (records) =>
+  parse(await serializeText(records, 'csv'), { bom: true, columns: true, record_delimiter: '\r\n' });
 
 const valueLists = fc.array(
   fc.oneof(
@@ -17,24 +18,24 @@ const valueLists = fc.array(
   ),
 );
 
-it('writes a byte order mark, the six columns and CRLF', () => {
+it('writes a byte order mark, the six columns and CRLF', async () => {
   const record = createSampleScan({ id: 'a', value: 'नमस्ते, "世界"', createdAt: '2027-03-01T12:00:00.000Z' });
-  expect(serializeText([record], 'csv')).toBe(
+  expect(await serializeText([record], 'csv')).toBe(
     '\ufeffid,value,format,type,starred,createdAt\r\na,"नमस्ते, ""世界""",qr_code,text,false,2027-03-01T12:00:00.000Z\r\n',
   );
 });
 
 it.each(['=1+1', '+4930', '-2', '@SUM(A1)', '\tx', '\rx', '  =1', '\n=1', '＝1', '=1\n2'])(
   'prefixes the formula %j in CSV',
-  (value) => {
-    expect(parseCsv(createRecords([value]))[0].value).toBe(`'${value}`);
+  async (value) => {
+    expect((await parseCsv(createRecords([value])))[0].value).toBe(`'${value}`);
   },
 );
 
-it('round-trips arbitrary values through CSV, apart from the formula prefix', () => {
+it('round-trips arbitrary values through CSV, apart from the formula prefix', async () => {
   const startsLikeFormula = (value) =>
     [...'\t\r'].includes(value[0]) || [...'=+-@＝＋－＠'].includes(value.trimStart()[0]);
-  const property = fc.property(valueLists, (values) => {
+  const property = fc.asyncProperty(valueLists, async (values) => {
     const records = createRecords(values);
     const expectedRows = records.map(({ id, value, format, type, starred, createdAt }) => ({
       id,
@@ -44,16 +45,22 @@ it('round-trips arbitrary values through CSV, apart from the formula prefix', ()
       starred: String(starred),
       createdAt,
     }));
-    expect(parseCsv(records)).toEqual(expectedRows);
+    expect(await parseCsv(records)).toEqual(expectedRows);
   });
-  fc.assert(property, { seed: 7, numRuns: 500 });
+  await fc.assert(property, { seed: 7, numRuns: 500 });
 });
 
-it('round-trips arbitrary values through JSON with exactly the fields of a record', () => {
-  const property = fc.property(valueLists, (values) => {
+it('round-trips arbitrary values through JSON with exactly the fields of a record', async () => {
+  const property = fc.asyncProperty(valueLists, async (values) => {
     const records = createRecords(values);
     const extendedRecords = records.map((record) => ({ ...record, sensitiveKind: 'seed' }));
-    expect(JSON.parse(serializeText(extendedRecords, 'json'))).toEqual(records);
+    expect(JSON.parse(await serializeText(extendedRecords, 'json'))).toEqual(records);
   });
-  fc.assert(property, { seed: 7, numRuns: 300 });
+  await fc.assert(property, { seed: 7, numRuns: 300 });
+});
+
+it.each([2000, 4001])('joins the chunks of %i records', async (recordCount) => {
+  const records = createRecords(Array.from({ length: recordCount }, (_, index) => `值 ${index}`));
+  expect(JSON.parse(await serializeText(records, 'json'))).toEqual(records);
+  expect((await parseCsv(records)).map(({ value }) => value)).toEqual(records.map(({ value }) => value));
 });
