@@ -7,18 +7,20 @@ const ERROR_CORRECTED_FORMATS: CodeFormat[] = ['qr_code', 'aztec', 'data_matrix'
 /** Without a check digit, text or a part of a longer symbol can read as a short value in every retry. */
 const MIN_VALUE_LENGTHS: Partial<Record<CodeFormat, number>> = { itf: 6, codabar: 4, code_39: 3 };
 
-function getRequiredReadCount({ format, value }: DecodedCode): number {
-  if (ERROR_CORRECTED_FORMATS.includes(format)) return 1;
-  return value.length < (MIN_VALUE_LENGTHS[format] ?? 0) ? Infinity : 2;
-}
-
-/** Returns a function that takes the codes of one retry, and returns those that enough retries have read. */
+/**
+ * Returns a function that takes the codes of one retry and returns the confirmed ones. A 1D value needs two
+ * retries that agree, or three once the retries have read different values.
+ */
 export function createCodeConfirmer(): (codes: DecodedCode[]) => DecodedCode[] {
-  const readCounts = new Map<string, number>();
-  return (codes) =>
-    codes.filter((code) => {
-      const readCount = (readCounts.get(getCodeKey(code)) ?? 0) + 1;
-      readCounts.set(getCodeKey(code), readCount);
-      return readCount >= getRequiredReadCount(code);
-    });
+  const linearCodeKeys: string[] = [];
+  const isErrorCorrected = ({ format }: DecodedCode) => ERROR_CORRECTED_FORMATS.includes(format);
+  const getReadCount = (code: DecodedCode) => linearCodeKeys.filter((key) => key === getCodeKey(code)).length;
+  return (codes) => {
+    const linearCodes = codes.filter(
+      (code) => !isErrorCorrected(code) && code.value.length >= (MIN_VALUE_LENGTHS[code.format] ?? 0),
+    );
+    linearCodeKeys.push(...linearCodes.map(getCodeKey));
+    const requiredReadCount = new Set(linearCodeKeys).size > 1 ? 3 : 2;
+    return codes.filter((code) => isErrorCorrected(code) || getReadCount(code) >= requiredReadCount);
+  };
 }
