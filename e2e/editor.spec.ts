@@ -1,10 +1,141 @@
-import { readRenderedPages, seedDocument } from './support/documentDriver';
-import { createPagePhoto, readPageNumber } from './support/documentScenes';
+import sharp from 'sharp';
+
+import { readRenderedPages, seedDocument, setDiskFull, startDrag } from './support/documentDriver';
+import {
+  createColorReader,
+  createPagePhoto,
+  getPageCorners,
+  readPageNumber,
+  STAMP_CENTER,
+} from './support/documentScenes';
 import { expect, test } from './support/fixtures';
 
-test('stores pages in order', async ({ page, app }) => {
+const SMALL_PHOTO = { width: 360, height: 480 };
+const LONG_PRESS_MS = 600;
+
+const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
+const getDocumentId = (page) => page.url().split('/').pop();
+const listDirectory = (page, path) =>
+  page.evaluate((directory) => window.scanwrenDev.services.files.listDirectory(directory), path);
+const readPageNumbers = async (page) =>
+  Promise.all((await readRenderedPages(page, getDocumentId(page))).map(readPageNumber));
+
+test('acceptance check 8: captured pages keep their crop, filter, rotation and order', async ({
+  page,
+  app,
+}) => {
+  await app.open('/document', { image: await createPagePhoto({ pageNumber: 1, hasShadow: true }) });
+  await expect(page.getByRole('img', { name: '1 page' })).toBeVisible();
+  await app.showImage(null);
+  await expect(page.getByText('Point at a page')).toBeVisible();
+  await app.showImage(await createPagePhoto({ pageNumber: 2 }));
+  await expect(page.getByRole('img', { name: '2 pages' })).toBeVisible();
+  await app.pressButton('Done');
+
+  await getRadio(page, 'Page 2').click();
+  await app.pressButton('Crop');
+  await startDrag(getRadio(page, 'Top right corner'), { x: 16, y: -16 });
+  await page.mouse.up();
+  await app.pressButton('Done');
+
+  await getRadio(page, 'Page 1').click();
+  await getRadio(page, 'B&W').click();
+  await app.pressButton('Rotate');
+  await startDrag(getRadio(page, 'Page 1'), { x: 64, y: 0 }, LONG_PRESS_MS);
+  await expect.poll(async () => (await getRadio(page, 'Page 2').boundingBox()).x).toBeLessThan(30);
+  await page.mouse.up();
+  await expect(page.getByText('Page 2 of 2')).toBeVisible();
+  const queryPages = () => app.queryRows('SELECT * FROM pages ORDER BY page_index');
+  await expect.poll(queryPages).toMatchObject([
+    { filter_name: 'auto', rotation: 0, needs_processing: 0 },
+    { filter_name: 'bw', rotation: 90, needs_processing: 0 },
+  ]);
+
+  await app.reload();
+  await expect(page.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible();
+  const [croppedPage, rotatedPage] = await readRenderedPages(page, getDocumentId(page));
+
+  expect(await readPageNumber(croppedPage)).toBe(2);
+  expect(JSON.parse((await queryPages())[0].corners_json)[1].x - getPageCorners()[1].x).toBeGreaterThan(0.03);
+  const readCroppedColor = await createColorReader(croppedPage);
+  expect(readCroppedColor({ x: 0.98, y: 0.02 })[2], 'the desk within the dragged corner').toBeLessThan(100);
+  expect(readCroppedColor({ x: 0.02, y: 0.98 })[2], 'the paper within another corner').toBeGreaterThan(220);
+
+  const { data: uprightPage, info } = await sharp(rotatedPage)
+    .rotate(-90)
+    .toBuffer({ resolveWithObject: true });
+  expect(info.height / info.width).toBeCloseTo(Math.SQRT2, 1);
+  expect(await readPageNumber(uprightPage)).toBe(1);
+  const readUprightColor = await createColorReader(uprightPage);
+  expect(readUprightColor(STAMP_CENTER), 'the blue stamp').toEqual([0, 0, 0]);
+  expect(readUprightColor({ x: 0.93, y: 0.95 }), 'the paper in the shadow').toEqual([255, 255, 255]);
+});
+
+test('pages are imported, moved, deleted, restored and renamed, and survive a full disk', async ({
+  page,
+  app,
+}) => {
+  const photos = await Promise.all(
+    [1, 2, 3].map((pageNumber) => createPagePhoto({ pageNumber, ...SMALL_PHOTO })),
+  );
   await app.open('/documents');
-  const photos = [await createPagePhoto({ pageNumber: 5 }), await createPagePhoto({ pageNumber: 2 })];
-  const documentId = await seedDocument(page, { photos });
-  expect(await Promise.all((await readRenderedPages(page, documentId)).map(readPageNumber))).toEqual([5, 2]);
+  await seedDocument(page, { title: 'Lease', photos: [photos[0]] });
+  await page.getByText('Lease').click();
+
+  const sidewaysPhoto = await sharp(photos[1]).rotate(-90).withMetadata({ orientation: 6 }).toBuffer();
+  const buffers = [sidewaysPhoto, photos[0].subarray(0, 2000), Buffer.from('not an image'), photos[2]];
+  await app.pressButton('Add pages');
+  await app.pickFiles(
+    'Import from the gallery',
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+  await expect(page.getByText('Added 2 of 4 photos. A photo is damaged')).toBeVisible();
+  await expect(page.getByText('Page 2 of 3')).toBeVisible();
+  expect(await readPageNumbers(page)).toEqual([1, 2, 3]);
+
+  await startDrag(page.getByRole('img', { name: 'Page 2 of 3' }), { x: -150, y: 0 });
+  await page.mouse.up();
+  await expect(getRadio(page, 'Page 3')).toBeChecked();
+  await app.pressButton('Move page');
+  await app.pressButton('To start');
+  await app.closeSheet();
+  await app.pressButton('Delete');
+  await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  await app.pressButton('Undo');
+  expect(await readPageNumbers(page)).toEqual([3, 1, 2]);
+
+  await setDiskFull(page, true);
+  await getRadio(page, 'Grayscale').click();
+  await expect(page.getByText('Couldn’t save.')).toBeVisible();
+  await setDiskFull(page, false);
+  await app.pressButton('Retry');
+  await expect(app.getButton('Retry')).toBeHidden();
+  await app.pressButton('Apply to all');
+  for (const renderedPage of await readRenderedPages(page, getDocumentId(page))) {
+    expect(new Set((await createColorReader(renderedPage))(STAMP_CENTER)).size).toBe(1);
+  }
+
+  await app.pressButton('Rename');
+  await page.getByRole('textbox', { name: 'Title' }).fill('  租约 2027 ');
+  await page.keyboard.press('Enter');
+  await expect(app.getSheet()).toHaveCount(0);
+  expect(await app.queryRows('SELECT title FROM documents')).toEqual([{ title: '租约 2027' }]);
+});
+
+test('an incognito document is not stored, and is deleted after a confirmation', async ({ page, app }) => {
+  await app.open('/document');
+  await app.applySettings({ incognito: true });
+  await app.showImage(await createPagePhoto());
+  await app.pressButton('Done');
+  await expect(page.getByText('Incognito: nothing is saved in the app')).toBeVisible();
+  expect(await app.queryRows('SELECT id FROM documents UNION SELECT id FROM pages')).toEqual([]);
+  expect(await listDirectory(page, 'documents/pages')).toEqual([]);
+
+  await app.pressButton('Back');
+  await app.pressButton('Keep editing');
+  expect(await listDirectory(page, 'cache/incognito-pages')).toHaveLength(1);
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+  await expect(page).not.toHaveURL(/editor/);
+  await expect.poll(() => listDirectory(page, 'cache/incognito-pages')).toEqual([]);
 });

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-import sharp from 'sharp';
-
 import { MAX_PAGE_LONG_SIDE } from '@/domain/documents/limits';
 import { executePageTask } from '@/imaging/page/pageTasks';
 import { ORIGINAL_QUALITY, type ImagingServices } from '@/platform/imaging/types';
+import sharp from 'sharp';
 
 import { loadNodeSkia } from './loadNodeSkia';
 

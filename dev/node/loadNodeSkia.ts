@@ -1,7 +1,6 @@
+import type { SkiaApi } from '@/imaging/skia';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/full';
-
-import type { SkiaApi } from '@/imaging/skia';
 
 let skiaPromise: Promise<SkiaApi> | undefined;
 

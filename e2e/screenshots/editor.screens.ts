@@ -1,7 +1,7 @@
+import { defineScreens } from './defineScreens';
 import { readRenderedPages, seedDocument, setDiskFull, startDrag } from '../support/documentDriver';
 import { createPagePhoto } from '../support/documentScenes';
 import { expect } from '../support/fixtures';
-import { defineScreens } from './defineScreens';
 
 defineScreens('Page editor', async ({ page, app, t, captureScreen }) => {
   const getRadio = (name) => page.getByRole('radio', { name, exact: true });

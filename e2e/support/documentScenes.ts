@@ -69,7 +69,8 @@ export async function createPagePhoto({
   hasShadow = false,
 } = {}) {
   const { data: pagePixels, info } = await sharp(Buffer.from(createPageSvg(pageNumber)))
-    .resize(Math.min(width, height))
+    .resize(Math.round(Math.min(width, height) * 1.2))
+    .blur(0.9)
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -93,7 +94,6 @@ export async function createPagePhoto({
     }
   }
   return sharp(pixels, { raw: { width, height, channels: 3 } })
-    .blur(0.6)
     .jpeg({ quality: 90 })
     .toBuffer();
 }

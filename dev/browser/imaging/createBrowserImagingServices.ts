@@ -1,10 +1,9 @@
+import type { ImagingServices } from '@/platform/imaging/types';
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 
-import type { ImagingServices } from '@/platform/imaging/types';
-
-import { exposeDevControls } from '../../devControls';
 import type { ImagingRequest } from './imagingWorker';
+import { exposeDevControls } from '../../devControls';
 
 let worker: Worker | undefined;
 

@@ -74,5 +74,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
-  zoomButton: { position: 'absolute', right: 0, bottom: 0, margin: SPACING.xs },
+  zoomButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    margin: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 }));

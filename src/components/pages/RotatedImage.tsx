@@ -18,7 +18,8 @@ export function RotatedImage({ uri, size, degrees, ...props }: RotatedImageProps
     <Image
       {...props}
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
+      loading="eager"
       cachePolicy="none"
       style={{
         position: 'absolute',

@@ -18,6 +18,8 @@ import { LIGHTING_LONG_SIDE } from './lighting/estimateLighting';
 import { warpPage } from './warpPage';
 
 const PREVIEW_QUALITY = 85;
+/** The fraction trimmed from each side of a detected page, whose blurred edge has the colour of the desk. */
+const CROP_INSET = 0.003;
 
 export interface OutputOptions {
   format: keyof typeof IMAGE_FORMATS;
@@ -55,7 +57,12 @@ function detectCorners(scope: SkiaScope, originalBytes: Uint8Array): Quad | null
   'worklet';
   const original = decodeImage(scope, originalBytes);
   const image = resizeImage(scope, original, limitLongSide(getImageSize(original), PHOTO_LONG_SIDE));
-  return detectPageQuad({ ...readRgbaPixels(image), channelCount: 4 });
+  const corners = detectPageQuad({ ...readRgbaPixels(image), channelCount: 4 });
+  if (!corners) return null;
+  return corners.map(({ x, y }, index) => {
+    const opposite = corners[(index + 2) % 4];
+    return { x: x + (opposite.x - x) * CROP_INSET, y: y + (opposite.y - y) * CROP_INSET };
+  }) as Quad;
 }
 
 function renderPage(

@@ -6,8 +6,8 @@ import { MAX_PAGE_LONG_SIDE } from '@/domain/documents/limits';
 import { supportsTransparency } from '@/domain/documents/photoBytes';
 import type { EncodedImage } from '@/imaging/page/pageTasks';
 
-import { deviceFileStore } from '../files/deviceFileStore';
 import { ORIGINAL_QUALITY } from './types';
+import { deviceFileStore } from '../files/deviceFileStore';
 
 /** Android's JPEG encoder turns transparent pixels black, so such images stay PNG until Skia draws them on white. */
 function selectFormat(uri: string): SaveFormat {

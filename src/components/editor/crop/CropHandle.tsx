@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -20,19 +20,23 @@ interface CropHandleProps {
 }
 
 export function CropHandle({ label, position, isSelected, onSelect, onMove, onDragChange }: CropHandleProps) {
-  const grabOffsetRef = useRef({ x: 0, y: 0 });
+  const [grabOffset, setGrabOffset] = useState<Point | null>(null);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
     .onBegin(({ absoluteX, absoluteY }) => {
-      grabOffsetRef.current = { x: position.x - absoluteX, y: position.y - absoluteY };
+      setGrabOffset({ x: position.x - absoluteX, y: position.y - absoluteY });
       onSelect();
       onDragChange(true);
     })
-    .onUpdate(({ absoluteX, absoluteY }) =>
-      onMove({ x: absoluteX + grabOffsetRef.current.x, y: absoluteY + grabOffsetRef.current.y }),
+    .onUpdate(
+      ({ absoluteX, absoluteY }) =>
+        grabOffset && onMove({ x: absoluteX + grabOffset.x, y: absoluteY + grabOffset.y }),
     )
-    .onFinalize(() => onDragChange(false));
+    .onFinalize(() => {
+      setGrabOffset(null);
+      onDragChange(false);
+    });
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} style={[styles.anchor, { left: position.x, top: position.y }]}>

@@ -114,6 +114,10 @@ export function findLargeRegions(grid: Grid): Region[] {
       lightPrintCellCount: 0,
     });
   }
-  countLightPrint(grid, regions);
+  // A region away from the border can itself be light print, such as a large headline.
+  countLightPrint(
+    grid,
+    regions.filter((region) => region.borderCellCount > 0),
+  );
   return regions;
 }
