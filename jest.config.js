@@ -40,7 +40,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.[jt]s'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': 'babel-jest', '\\.wav$': '<rootDir>/dev/node/assetTransformer.js' },
     },
     createPhoneProject('android'),
     createPhoneProject('ios'),

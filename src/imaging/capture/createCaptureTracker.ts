@@ -1,7 +1,7 @@
 import type { Quad } from '@/domain/geometry';
 
 import type { FrameAnalysis } from './analyzeFrame';
-import { createPageSignature, isSamePage } from './pageSignature';
+import { createPageSignature, isSamePage, type PageSignature } from './pageSignature';
 
 /** As a share of the frame width. */
 const MAX_STEADY_MOVEMENT = 0.02;
@@ -30,7 +30,7 @@ function getMovement(quad: Quad, otherQuad: Quad, heightToWidth: number): number
 export function createCaptureTracker() {
   let lastDetection: (FrameAnalysis & { quad: Quad; timeMs: number }) | null = null;
   let steadyStart: { quad: Quad; timeMs: number } | null = null;
-  let capturedPage: { signature: Float32Array; changeStartMs: number | null } | null = null;
+  let capturedPage: { signature: PageSignature; changeStartMs: number | null } | null = null;
 
   function trackCapturedPage({ frame }: FrameAnalysis, timeMs: number): void {
     if (!capturedPage || !lastDetection) return;

@@ -2,18 +2,24 @@ import type { Quad } from '@/domain/geometry';
 import type { PixelImage } from '@/imaging/pageDetection/detectPageQuad';
 
 const CELLS_PER_SIDE = 12;
-const SAMPLES_PER_SIDE = CELLS_PER_SIDE * 6;
+const SAMPLES_PER_SIDE = CELLS_PER_SIDE * 5;
 /** The share of each side that is skipped, so that corner jitter never samples the background. */
 const MARGIN = 0.05;
 /** Differences are relative to the mean luminance of the page. */
 const MAX_MEAN_DIFFERENCE = 0.035;
 const MAX_CELL_DIFFERENCE = 0.3;
+const MAX_BRIGHTNESS_RATIO = 1.6;
 
-/** Returns the luminance of a grid of cells inside `quad`, relative to their mean and so independent of exposure. */
+export interface PageSignature {
+  /** The luminance of a grid of cells, divided by `mean` and so independent of exposure. */
+  cells: Float32Array;
+  mean: number;
+}
+
 export function createPageSignature(
   { data, width, height }: PixelImage,
   [topLeft, topRight, bottomRight, bottomLeft]: Quad,
-): Float32Array {
+): PageSignature {
   const cells = new Float32Array(CELLS_PER_SIDE ** 2);
   const getFraction = (index: number) => MARGIN + ((1 - 2 * MARGIN) * (index + 0.5)) / SAMPLES_PER_SIDE;
   const getCellIndex = (index: number) => Math.floor((index * CELLS_PER_SIDE) / SAMPLES_PER_SIDE);
@@ -28,15 +34,20 @@ export function createPageSignature(
       const u = getFraction(column);
       const pixelIndex =
         Math.floor((leftY + spanY * u) * height) * width + Math.floor((leftX + spanX * u) * width);
-      cells[rowOffset + getCellIndex(column)] += data[pixelIndex] ?? 0;
+      // A 2×2 sum keeps text lines from aliasing. A corner outside the frame gives NaN.
+      const sum =
+        data[pixelIndex] + data[pixelIndex + 1] + data[pixelIndex + width] + data[pixelIndex + width + 1];
+      cells[rowOffset + getCellIndex(column)] += sum || 0;
     }
   }
   const mean = cells.reduce((sum, cell) => sum + cell, 1) / cells.length;
-  return cells.map((cell) => cell / mean);
+  return { cells: cells.map((cell) => cell / mean), mean };
 }
 
-export function isSamePage(signature: Float32Array, otherSignature: Float32Array): boolean {
-  const differences = signature.map((cell, index) => Math.abs(cell - otherSignature[index]));
+export function isSamePage(left: PageSignature, right: PageSignature): boolean {
+  // A blank page and a plain desk differ only in brightness.
+  if (Math.max(left.mean / right.mean, right.mean / left.mean) > MAX_BRIGHTNESS_RATIO) return false;
+  const differences = left.cells.map((cell, index) => Math.abs(cell - right.cells[index]));
   const meanDifference = differences.reduce((sum, difference) => sum + difference) / differences.length;
   return (
     meanDifference < MAX_MEAN_DIFFERENCE &&

@@ -1,0 +1,60 @@
+import { act, render } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Camera, useFrameOutput, usePhotoOutput } from 'react-native-vision-camera';
+
+import DeviceDocumentCamera from '../DeviceDocumentCamera';
+
+jest.mock('react-native-worklets', () => ({ scheduleOnRN: (callback, value) => callback(value) }));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: jest.fn(() => null),
+  CommonResolutions: { VGA_4_3: { width: 480, height: 640 }, UHD_4_3: { width: 3024, height: 4032 } },
+  useCameraDevice: () => ({ hasTorch: true }),
+  useFrameOutput: jest.fn(),
+  usePhotoOutput: jest.fn(() => ({ capturePhotoToFile: async () => ({ filePath: '/cache/photo.jpg' }) })),
+}));
+
+function renderCamera() {
+  const props = { ref: createRef(), isTorchOn: true, onFrame: jest.fn(), onFailure: jest.fn() };
+  render(<DeviceDocumentCamera {...props} />);
+  return props;
+}
+
+const getLastArgument = (mock) => mock.mock.lastCall[0];
+
+test('a padded luminance plane gives the page corners, and the frame is disposed', () => {
+  const { onFrame } = renderCamera();
+  const bytesPerRow = 512;
+  const plane = new Uint8Array(bytesPerRow * 640).fill(60);
+  for (let row = 128; row < 512; row++) plane.fill(220, row * bytesPerRow + 96, row * bytesPerRow + 384);
+  const frame = {
+    width: 480,
+    height: 640,
+    bytesPerRow: 0,
+    dispose: jest.fn(),
+    getPlanes: () => [{ bytesPerRow, getPixelBuffer: () => plane.buffer }],
+  };
+
+  expect(getLastArgument(useFrameOutput)).toMatchObject({
+    pixelFormat: 'yuv',
+    enablePhysicalBufferRotation: true,
+  });
+  getLastArgument(useFrameOutput).onFrame(frame);
+  expect(getLastArgument(onFrame).quad[2]).toEqual({ x: expect.closeTo(0.8, 1), y: expect.closeTo(0.8, 1) });
+  expect(frame.dispose).toHaveBeenCalledTimes(1);
+});
+
+test('the torch is set only after the session starts, and only an error before that is a failure', () => {
+  const { onFailure } = renderCamera();
+  expect(getLastArgument(Camera).torchMode).toBeUndefined();
+  getLastArgument(Camera).onError(new Error('camera is in use'));
+  act(() => getLastArgument(Camera).onStarted());
+  getLastArgument(Camera).onError(new Error('torch request was cancelled'));
+  expect(getLastArgument(Camera).torchMode).toBe('on');
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('a photo is a JPEG with a file URI', async () => {
+  const { ref } = renderCamera();
+  expect(getLastArgument(usePhotoOutput).containerFormat).toBe('jpeg');
+  expect(await ref.current.takePhoto()).toMatchObject({ uri: 'file:///cache/photo.jpg' });
+});
