@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
 import { Screen } from '@/components/primitives/Screen';
+import { TYPE_ICONS } from '@/components/result/describeScan';
 import { GENERATOR_TYPES, type GeneratorType } from '@/domain/generator/types';
 
 import { GeneratorForm } from './GeneratorForm';
@@ -22,6 +23,7 @@ export function GeneratorScreen() {
           <Chip
             key={type}
             role="radio"
+            icon={TYPE_ICONS[type]}
             label={t(`scanTypes.${type}`)}
             isSelected={type === activeType}
             onPress={() => setActiveType(type)}
