@@ -15,6 +15,8 @@ import { CodeList } from './CodeList';
 
 /** A decode that ends sooner shows no progress, so that the sheet does not flash. */
 const PROGRESS_DELAY_MS = 300;
+/** Stands for the first pass, which reports no progress. */
+const MIN_PROGRESS = 0.06;
 
 const FAILURE_ICONS = {
   notFound: 'search',
@@ -43,7 +45,10 @@ export function ImageDecodeSheet({ decode }: { decode: ImageDecode }) {
           children: (
             <>
               <Text color="textSecondary">{t('decode.progress.message')}</Text>
-              <ProgressBar progress={state.progress} label={t('decode.progress.title')} />
+              <ProgressBar
+                progress={Math.max(MIN_PROGRESS, state.progress)}
+                label={t('decode.progress.title')}
+              />
               <Button variant="secondary" label={t('common.cancel')} onPress={dismiss} />
             </>
           ),
@@ -73,7 +78,7 @@ export function ImageDecodeSheet({ decode }: { decode: ImageDecode }) {
 
   const content = getContent();
   return (
-    <Sheet title="" {...content} isOpen={content !== null} onClose={dismiss}>
+    <Sheet title="" titleLineLimit={4} {...content} isOpen={content !== null} onClose={dismiss}>
       {content?.children}
     </Sheet>
   );

@@ -1,4 +1,5 @@
-import { computeGradientCells, findClusters, type GradientCell } from './gradientCells';
+import { findClusters } from './findClusters';
+import { computeGradientCells, type GradientCell } from './gradientCells';
 import type { GreyPixels } from './greyPixels';
 import { getBoundingRect, type OrientedRect } from './orientedRect';
 

@@ -1,16 +1,13 @@
-import type { Point } from '@/domain/geometry';
-
+import type { EdgeCell } from './findClusters';
 import type { GreyPixels } from './greyPixels';
 
 const SAMPLES_PER_CELL_SIDE = 4;
 
-/** Luminance gradients summed over a cell and its neighbours. `x` and `y` are the cell's centre in pixels. */
-export interface GradientCell extends Point {
-  magnitude: number;
+/** Luminance gradients summed over a cell and its neighbours. */
+export interface GradientCell extends EdgeCell {
   /** Gradient vectors with doubled angles, so that the two edges of a bar add up instead of cancelling. */
   directionX: number;
   directionY: number;
-  neighbours: GradientCell[];
 }
 
 /** Sums Scharr gradients, whose direction is accurate at any angle, over samples of one cell. */
@@ -49,6 +46,7 @@ export function computeGradientCells(
     Array.from({ length: Math.floor((width - 1) / cellSize) }, (_, column): GradientCell => ({
       x: (column + 0.5) * cellSize,
       y: (row + 0.5) * cellSize,
+      size: cellSize,
       magnitude: 0,
       directionX: 0,
       directionY: 0,
@@ -69,37 +67,4 @@ export function computeGradientCells(
     }),
   );
   return rows.flat();
-}
-
-interface ClusterOptions {
-  maxCount: number;
-  /** A peak that scores less than this fraction of the highest peak starts no cluster. */
-  minPeakRatio: number;
-  getScore(cell: GradientCell): number;
-  isMember(cell: GradientCell, peak: GradientCell): boolean;
-}
-
-/** Grows disjoint connected clusters from the highest-scoring cells, best first. */
-export function findClusters(
-  cells: GradientCell[],
-  { maxCount, minPeakRatio, getScore, isMember }: ClusterOptions,
-): GradientCell[][] {
-  const peaks = cells.map((peak) => ({ peak, score: getScore(peak) })).sort((a, b) => b.score - a.score);
-  const assignedCells = new Set<GradientCell>();
-  const clusters: GradientCell[][] = [];
-  for (const { peak, score } of peaks) {
-    if (clusters.length === maxCount || score <= Math.max(0, peaks[0].score * minPeakRatio)) break;
-    if (peak.neighbours.some((cell) => assignedCells.has(cell))) continue;
-    const cluster = [peak];
-    assignedCells.add(peak);
-    for (const { neighbours } of cluster) {
-      for (const cell of neighbours) {
-        if (assignedCells.has(cell) || !isMember(cell, peak)) continue;
-        assignedCells.add(cell);
-        cluster.push(cell);
-      }
-    }
-    clusters.push(cluster);
-  }
-  return clusters;
 }

@@ -3,12 +3,15 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { readRgbaPixels, type SkiaScope } from '@/imaging/skia';
 
 import { findBarAreas } from './findBarAreas';
-import { findRegions, renderRegion } from './findRegions';
+import { findRegions, MAX_REGION_PIXEL_COUNT, renderRegion } from './findRegions';
 import { createSkiaImage, type GreyPixels } from './greyPixels';
 import type { OrientedRect } from './orientedRect';
 import { redrawBars, renderStrip } from './redrawBars';
 import { type BarAreaName, EVEN_CONTRAST, RETRY_STEPS, type RetryStep } from './retrySteps';
 import { amplifyDetail, transformRegion } from './transformRegion';
+
+/** The fixed cost of a retry, as the number of pixels that take as long to transform. */
+const RETRY_OVERHEAD_PIXEL_COUNT = 200_000;
 
 /** Renders one transformed copy, or returns null when its step does not apply to its region. */
 type RetryRenderer = (scope: SkiaScope) => SkImage | null;
@@ -40,15 +43,17 @@ function createRegionRenderer(source: SkImage, rect: OrientedRect) {
 
 /** Pairs every step with every region of `source`, which must outlive the renderers. */
 export function planRetries(planningScope: SkiaScope, source: SkImage): RetryRenderer[] {
+  function planRegion(rect: OrientedRect, regionIndex: number) {
+    const renderStep = createRegionRenderer(source, rect);
+    const cost = RETRY_OVERHEAD_PIXEL_COUNT + Math.min(rect.width * rect.height, MAX_REGION_PIXEL_COUNT);
+    return RETRY_STEPS.map((step, stepIndex) => ({
+      // The chance of a read is taken to fall in proportion to the positions of the step and the region.
+      costPerRead: cost * (stepIndex + 1) * (regionIndex + 1),
+      render: (scope: SkiaScope) => renderStep(scope, step),
+    }));
+  }
   return findRegions(planningScope, source)
-    .flatMap((rect, regionIndex) => {
-      const renderStep = createRegionRenderer(source, rect);
-      return RETRY_STEPS.map((step, stepIndex) => ({
-        // The best steps on an unlikely region precede the worst steps on a likely one.
-        rank: (stepIndex + 1) * (regionIndex + 1),
-        render: (scope: SkiaScope) => renderStep(scope, step),
-      }));
-    })
-    .sort((left, right) => left.rank - right.rank)
+    .flatMap((regions) => regions.flatMap(planRegion))
+    .sort((left, right) => left.costPerRead - right.costPerRead)
     .map(({ render }) => render);
 }
