@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
+import { PageThumbnail } from '@/components/pages/PageThumbnail';
 import { Button } from '@/components/primitives/Button';
 import { Icon } from '@/components/primitives/Icon';
 import { SectionLabel } from '@/components/primitives/SectionLabel';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
-import { PageThumbnail } from '@/components/pages/PageThumbnail';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { Page } from '@/domain/documents/types';

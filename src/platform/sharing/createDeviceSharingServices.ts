@@ -5,10 +5,10 @@ import Share from 'react-native-share';
 
 import { escapeUriFileName } from '@/domain/export/fileNames';
 
-import { ScanwrenNative } from '../../../modules/scanwren-native';
-import { getDeviceFile } from '../files/deviceFileStore';
 import { getCompanionPackageName, getCompanionStoreUrl } from './companionConfig';
 import type { CompanionApp, SharingServices, StagedFile } from './types';
+import { ScanwrenNative } from '../../../modules/scanwren-native';
+import { getDeviceFile } from '../files/deviceFileStore';
 
 /** From this API level on, an app adds images to the MediaStore without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 30;

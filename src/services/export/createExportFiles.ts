@@ -2,9 +2,9 @@ import type { Page, ScannedDocument } from '@/domain/documents/types';
 import { type ExportOptions, FILE_TYPES } from '@/domain/export/exportOptions';
 import { createPageBaseName } from '@/domain/export/fileNames';
 
+import { getPageContent } from './getPageContent';
 import type { DocumentServices } from '../documents/types';
 import type { OutgoingFile } from '../sharing/temporaryFiles';
-import { getPageContent } from './getPageContent';
 
 export interface ExportProgress {
   /** The zero-based index, among the exported pages, of the page that is being prepared. */

@@ -1,8 +1,8 @@
 import type { Page } from '@/domain/documents/types';
 
+import { getPageContent, type ImageOptions } from './getPageContent';
 import { getRenderedPage } from '../documents/pageImages';
 import type { DocumentServices } from '../documents/types';
-import { getPageContent, type ImageOptions } from './getPageContent';
 
 /**
  * Returns a function that estimates the exported size of pages in bytes. It encodes one page per filter and

@@ -1,0 +1,88 @@
+import { openURL } from 'expo-linking';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+
+import { ScanwrenNative } from '../../../../modules/scanwren-native';
+import { createDeviceSharingServices } from '../createDeviceSharingServices';
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { companionPackageName: 'org.example.pdf' } } }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('../../../../modules/scanwren-native', () => ({
+  ScanwrenNative: { sendImagesToPackage: jest.fn() },
+}));
+jest.mock('../../files/deviceFileStore', () => ({
+  getDeviceFile: (path) => ({ uri: encodeURI(`file:///${path}`), contentUri: `content://app/${path}` }),
+}));
+
+const FILES = ['cache/A, B 01.jpg', 'cache/A, B 02.jpg'].map((path) => ({ path, mimeType: 'image/jpeg' }));
+const URIS = ['file:///cache/A%2C%20B%2001.jpg', 'file:///cache/A%2C%20B%2002.jpg'];
+const { gallery, openShareSheet, companionApp } = createDeviceSharingServices();
+
+afterEach(() => jest.clearAllMocks());
+
+test.each(
+  Platform.select({
+    android: [
+      [24, true],
+      [29, true],
+      [30, false],
+      [36, false],
+    ],
+    ios: [
+      ['16.4', true],
+      ['30.0', true],
+    ],
+  }),
+)('on system version %s, saving requests write-only access: %s', async (version, isRequested) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  for (const granted of [true, false]) {
+    requestPermissionsAsync.mockReset().mockResolvedValue({ granted });
+    expect(await gallery.requestWriteAccess()).toBe(granted || !isRequested);
+    expect(requestPermissionsAsync.mock.calls).toEqual(isRequested ? [[true, []]] : []);
+  }
+});
+
+test('an image is saved without an album, under a URI from which Android can read the type', async () => {
+  await gallery.saveImage(FILES[0]);
+  expect(Asset.create.mock.calls).toEqual([[URIS[0]]]);
+});
+
+test('several files go to one share sheet, anchored to the given view, without a permission', async () => {
+  expect(await openShareSheet(FILES, { title: 'A, B', anchor: { current: 42 } })).toBe(true);
+  expect(Share.open.mock.calls).toEqual([
+    [{ urls: URIS, type: 'image/jpeg', subject: 'A, B', anchor: 42, failOnCancel: false }],
+  ]);
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('one file is shared as a single URL, and cancelling resolves to false', async () => {
+  Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
+  expect(await openShareSheet([FILES[0]], {})).toBe(false);
+  expect(Share.open).toHaveBeenCalledWith({ url: URIS[0], type: 'image/jpeg', failOnCancel: false });
+});
+
+if (Platform.OS === 'android') {
+  test.each([true, false])(
+    'the companion app is sent ordered content URIs; installed: %s',
+    async (isInstalled) => {
+      ScanwrenNative.sendImagesToPackage.mockResolvedValue(isInstalled);
+      expect(await companionApp.sendImages(FILES, 'A, B')).toBe(isInstalled);
+      expect(ScanwrenNative.sendImagesToPackage).toHaveBeenCalledWith(
+        'org.example.pdf',
+        FILES.map(({ path }) => `content://app/${path}`),
+        'image/jpeg',
+        'A, B',
+      );
+    },
+  );
+
+  test('the store address follows the configured application id', async () => {
+    await companionApp.openStorePage();
+    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/apps/details?id=org.example.pdf');
+  });
+} else {
+  test('there is no companion app to address', () => expect(companionApp).toBeNull());
+}
