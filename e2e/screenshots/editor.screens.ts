@@ -41,7 +41,7 @@ defineScreens('Page editor', async ({ page, app, t, captureScreen }) => {
   await captureScreen('editor-failure');
   await setDiskFull(page, false);
 
-  for (const _ of photos) await app.getButton(t('common.delete')).click({ delay: 500 });
+  await app.getButton(t('common.delete')).click({ clickCount: photos.length, delay: 500 });
   await expect(page.getByText(t('editor.emptyTitle'))).toBeVisible();
   await captureScreen('editor-empty');
 

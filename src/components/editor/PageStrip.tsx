@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -14,6 +14,9 @@ import { useLayoutSize } from '@/hooks/editor/useLayoutSize';
 import { MovePageButton } from './MovePageButton';
 import { PageStripItem, STRIP_ITEM_SIZE, THUMBNAIL_SIZE } from './PageStripItem';
 
+/** Enough to fill the widest strip. The rest mount after the first paint. */
+const INITIAL_ITEM_COUNT = 12;
+
 interface PageStripProps {
   pages: Page[];
   selectedIndex: number;
@@ -26,6 +29,7 @@ interface PageStripProps {
 export function PageStrip({ pages, selectedIndex, onSelect, onMove, onAdd }: PageStripProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const deferredPages = useDeferredValue(pages, pages.slice(0, INITIAL_ITEM_COUNT));
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [scrollSize, measureScrollView] = useLayoutSize(0);
   const scrollOffset = scrollSize ? (selectedIndex + 0.5) * STRIP_ITEM_SIZE.width - scrollSize.width / 2 : 0;
@@ -48,12 +52,12 @@ export function PageStrip({ pages, selectedIndex, onSelect, onMove, onAdd }: Pag
         <Sortable.Grid
           rows={1}
           rowHeight={STRIP_ITEM_SIZE.height}
-          data={pages}
+          data={deferredPages}
           renderItem={({ item, index }) => (
             <PageStripItem
               page={item}
               index={index}
-              isSelected={index === selectedIndex}
+              isSelected={item.id === pages[selectedIndex].id}
               onSelect={onSelect}
             />
           )}

@@ -5,8 +5,10 @@ import type { Page } from '@/domain/documents/types';
 /** The selection follows a moved page, goes to the first added or restored page, and leaves a deleted one. */
 function getNextIndex(previousPages: Page[], previousIndex: number, pages: Page[]): number {
   const previousIds = previousPages.map(({ id }) => id);
+  // During a long import, the selection waits for its page instead of running ahead of the renders.
+  const isWaiting = previousPages[previousIndex]?.render === null;
   const candidates = [
-    pages.findIndex(({ id }) => !previousIds.includes(id)),
+    isWaiting ? -1 : pages.findIndex(({ id }) => !previousIds.includes(id)),
     pages.findIndex(({ id }) => id === previousIds[previousIndex]),
     Math.min(previousIndex, pages.length - 1),
   ];

@@ -19,7 +19,7 @@ function selectFormat(uri: string): SaveFormat {
   }
 }
 
-async function encodeImage(source: ImageRef, format: SaveFormat): Promise<EncodedImage> {
+async function encodeImage(source: ImageRef | string, format: SaveFormat): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(source);
   const image = await context.renderAsync().finally(() => context.release());
   const { uri, width, height } = await image
@@ -39,7 +39,8 @@ export async function normalizeDevicePhoto(uri: string): Promise<EncodedImage | 
     { maxWidth: MAX_PAGE_LONG_SIDE, maxHeight: MAX_PAGE_LONG_SIDE },
   ).catch(() => null);
   try {
-    return source && (await encodeImage(source, format));
+    // The manipulator rejects an animated reference, but reads the first frame from the file.
+    return source && (await encodeImage(source.isAnimated ? uri : source, format));
   } finally {
     source?.release();
     // loadAsync always writes to the disk cache, where a copy would outlive a deleted or incognito page.

@@ -23,11 +23,12 @@ class PhotoRejectedError extends Error {
 /** Keeps pages in call order, and only one photo's bytes in memory. */
 const enqueuePhoto = createTaskQueue();
 
-async function readPhoto({ files }: DocumentServices, { uri, width, height }: Photo): Promise<Uint8Array> {
-  // Pickers report 0 or -1 as the size of a file that they cannot decode.
-  if (width <= 0 || height <= 0) throw new PhotoRejectedError('damaged');
+async function readPhoto(services: DocumentServices, { uri, width, height }: Photo): Promise<Uint8Array> {
+  // Pickers report 0 or -1 as the size of a damaged file, but also of a valid one that they cannot measure.
+  if (Math.min(width, height) <= 0 && !(await services.normalizePhoto(uri)))
+    throw new PhotoRejectedError('damaged');
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) throw new PhotoRejectedError('tooLarge');
-  const bytes = await files.readExternalFile(uri);
+  const bytes = await services.files.readExternalFile(uri);
   if (bytes.length > MAX_PHOTO_MEGABYTES * 1e6) throw new PhotoRejectedError('tooLarge');
   if (isTruncatedImage(bytes)) throw new PhotoRejectedError('damaged');
   return bytes;

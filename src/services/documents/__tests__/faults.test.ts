@@ -64,9 +64,9 @@ describe.each(['failure', 'kill'])('a %s at each write', (fault) => {
   test.each(Object.entries(OPERATIONS))(
     'of %s leaves the old or the new state and no orphan',
     async (_, { run, expected }) => {
+      const storage = await createTestStorage();
+      let app = await launchApp(storage, FAKE_IMAGING);
       for (let faultIndex = 0, writeCount = 1; faultIndex <= writeCount; faultIndex++) {
-        const storage = await createTestStorage();
-        let app = await launchApp(storage, FAKE_IMAGING);
         const documentId = app.createDocument();
         const id = await app.addPage(app.services, documentId, await writePhoto(storage, 'photo'));
         await app.waitUntilIdle();
@@ -92,8 +92,9 @@ describe.each(['failure', 'kill'])('a %s at each write', (fault) => {
           getRenderPath(page, page, 'thumbnail'),
         ]);
         expect(listPageFiles(storage)).toEqual(expectedFiles.sort());
-        storage.dispose();
+        await app.deleteDocument(app.services, documentId);
       }
+      storage.dispose();
     },
   );
 });
