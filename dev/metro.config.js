@@ -1,7 +1,1 @@
-const createMetroConfig = require('../scripts/createMetroConfig');
-
-const config = createMetroConfig(__dirname);
-config.watchFolders = [require('node:path').dirname(__dirname)];
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('./createNestedMetroConfig')(__dirname);
