@@ -1,13 +1,11 @@
+import { limitLongSide } from '@/domain/documents/pageGeometry';
 import type { Size } from '@/domain/geometry';
 
-import { downsampleChannel, getReducedSize } from './downsampleChannel';
+import { downsampleChannel } from './downsampleChannel';
 import type { PixelImage } from './pixelImage';
 
 /** At this size the outline of a page is distinct, and most print and fine texture are averaged out. */
 const WORKING_LONG_SIDE = 240;
-
-/** Chroma differences between paper and a desk are small, and shadows do not create them. */
-const CHROMA_GAIN = 1.5;
 
 /** The reduced image on which the search runs. */
 export interface WorkingImage extends Size {
@@ -17,7 +15,7 @@ export interface WorkingImage extends Size {
 
 export function createWorkingImage(image: PixelImage): WorkingImage {
   'worklet';
-  const { width, height } = getReducedSize(image, WORKING_LONG_SIDE);
+  const { width, height } = limitLongSide(image, WORKING_LONG_SIDE);
   const readChannel = (channel: number) =>
     downsampleChannel(
       {
@@ -44,8 +42,16 @@ export function createWorkingImage(image: PixelImage): WorkingImage {
     const green = greens[index];
     const blue = blues[index];
     luminance[index] = (red + 2 * green + blue + 2) >> 2;
-    blueYellow[index] = CHROMA_GAIN * (blue - (red + green) / 2);
-    greenRed[index] = CHROMA_GAIN * (green - red);
+    blueYellow[index] = blue - ((red + green) >> 1);
+    greenRed[index] = green - red;
   }
   return { width, height, planes: [luminance, blueYellow, greenRed] };
+}
+
+/** Returns the index of the pixel at (x, y), clamped to the image. */
+export function getNearestPixel({ width, height }: WorkingImage, x: number, y: number): number {
+  'worklet';
+  const column = x < 0 ? 0 : x < width ? x | 0 : width - 1;
+  const row = y < 0 ? 0 : y < height ? y | 0 : height - 1;
+  return row * width + column;
 }

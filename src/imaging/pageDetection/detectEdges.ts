@@ -7,7 +7,7 @@ import { saturateValue } from './statistics';
 const MIN_MAGNITUDE = 8;
 
 /** Strength saturates early, so a faint paper edge counts almost as much as black print. */
-const HALF_STRENGTH_MAGNITUDE = 12;
+const HALF_STRENGTH_MAGNITUDE = 16;
 
 export const MAX_EDGE_STRENGTH = 255;
 

@@ -8,14 +8,15 @@ import { createLine } from './line';
 import { createBorderLines, measureLineSupport } from './lineSupport';
 import { mergeSegments } from './mergeSegments';
 import type { PixelImage } from './pixelImage';
+import { findPrintMarks } from './printMarks';
 import { refineCorners } from './refineCorners';
 import { selectPage } from './selectPage';
 
 export { LIVE_FRAME_LONG_SIDE, PHOTO_LONG_SIDE, type PixelImage } from './pixelImage';
 
 // These limits bound the search time in cluttered scenes.
-const LIVE_LIMITS = { lineCount: 32, candidateCount: 20 };
-const PHOTO_LIMITS = { lineCount: 64, candidateCount: 100 };
+const LIVE_LIMITS = { lineCount: 40, candidateCount: 32 };
+const PHOTO_LIMITS = { lineCount: 80, candidateCount: 250 };
 
 /** Rotates clockwise `corners` to start at the top left, and normalises them to 0..1. */
 function normalizeCorners(corners: Point[], { width, height }: Size): Quad {
@@ -42,6 +43,6 @@ export function detectPageQuad(image: PixelImage): Quad | null {
     .map((segment) => measureLineSupport(segment, edges))
     .concat(createBorderLines(workingImage));
   const candidates = findQuadCandidates(lines, workingImage, candidateCount);
-  const page = selectPage(candidates, workingImage);
+  const page = selectPage(candidates, workingImage, findPrintMarks(workingImage, edges));
   return page && normalizeCorners(refineCorners(page, workingImage, image), image);
 }

@@ -9,13 +9,6 @@ interface StridedChannel extends Size {
   rowStride: number;
 }
 
-/** Returns `size` scaled down to `longSide`. A smaller size is unchanged. */
-export function getReducedSize({ width, height }: Size, longSide: number): Size {
-  'worklet';
-  const scale = Math.min(1, longSide / Math.max(width, height));
-  return { width: Math.round(width * scale), height: Math.round(height * scale) };
-}
-
 /**
  * Averages four samples per output pixel on a rotated grid. Each sample has its own row and column, so
  * horizontal and vertical edges are smoothed as by a 4x4 box filter at a quarter of the reads.

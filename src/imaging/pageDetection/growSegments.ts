@@ -4,7 +4,7 @@ import { getPixelCentre, type EdgeMap } from './detectEdges';
 import { fitLine, type Line } from './line';
 
 /** Cosine of the largest angle between an edge pixel's gradient and the mean gradient of its segment. */
-const MIN_GROWTH_ALIGNMENT = 0.9;
+const MIN_GROWTH_ALIGNMENT = 0.87;
 
 /** Noise and texture rarely align this many pixels. */
 const MIN_SEGMENT_PIXEL_COUNT = 5;

@@ -7,6 +7,11 @@ import { getPosition, type Line } from './line';
 /** Cosine of the largest angle between a line and an edge pixel that supports it. */
 const MIN_SUPPORT_ALIGNMENT = 0.92;
 
+/** Rules, lines of text and tile joints support a side less than a step between two surfaces does. */
+const THIN_LINE_SUPPORT = 0.8;
+const MAX_THIN_LINE_WIDTH = 3;
+const MIN_OPPOSITE_STRENGTH_RATIO = 0.93;
+
 /** An image border stands in for a side that is out of view, with less support than a visible edge. */
 const BORDER_SUPPORT = 0.5;
 
@@ -42,6 +47,19 @@ function clipLine(
   };
 }
 
+/** Tests for an opposite edge of similar strength on the dark side of `pixel`. `step` is 1 or the row length. */
+function isThinLine({ strength, normalX, normalY }: EdgeMap, pixel: number, step: number): boolean {
+  'worklet';
+  const normal = step === 1 ? normalX : normalY;
+  const darkStep = normal[pixel] > 0 ? -step : step;
+  for (let distance = 1; distance <= MAX_THIN_LINE_WIDTH; distance++) {
+    const other = pixel + distance * darkStep;
+    if (normal[other] * normal[pixel] < 0)
+      return strength[other] > MIN_OPPOSITE_STRENGTH_RATIO * strength[pixel];
+  }
+  return false;
+}
+
 export function measureLineSupport(segment: Segment, edges: EdgeMap): SupportedLine {
   'worklet';
   const { width, strength, normalX, normalY } = edges;
@@ -73,7 +91,7 @@ export function measureLineSupport(segment: Segment, edges: EdgeMap): SupportedL
       }
       edgePixels[sample] = best;
     }
-    totalStrength += strength[best];
+    if (best !== 0) totalStrength += strength[best] * (isThinLine(edges, best, step) ? THIN_LINE_SUPPORT : 1);
     cumulativeSupport[sample + 1] = totalStrength / MAX_EDGE_STRENGTH;
   }
   return line;

@@ -1,11 +1,12 @@
 import type { Point, Quad } from '@/domain/geometry';
 
-import type { WorkingImage } from './createWorkingImage';
+import { getNearestPixel, type WorkingImage } from './createWorkingImage';
 import type { QuadCandidate } from './findQuadCandidates';
 import { createLine, interpolatePoints } from './line';
+import { measureExcludedPrint, type PrintMark } from './printMarks';
 import { getMean, saturateValue } from './statistics';
 
-const SAMPLES_PER_SIDE = 12;
+const SAMPLES_PER_SIDE = 16;
 
 /** Pixels are read at once and twice this distance on both sides of an edge, clear of its blur. */
 const SAMPLE_DISTANCE = 2;
@@ -16,17 +17,10 @@ const PAPER_GRID_POSITIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 const PAPER_QUANTILE = 0.75;
 
 // Differences are relative to the luminance, which makes them independent of exposure and shadows.
-const HALF_COLOUR_DIFFERENCE = 0.08;
+const HALF_COLOUR_DIFFERENCE = 0.06;
 const HALF_BRIGHTNESS_DIFFERENCE = 0.25;
 /** Added to the luminance so that noise in black areas is not a large relative difference. */
 const NOISE_FLOOR = 8;
-
-function getNearestPixel({ width, height }: WorkingImage, x: number, y: number): number {
-  'worklet';
-  const column = x < 0 ? 0 : x < width ? x | 0 : width - 1;
-  const row = y < 0 ? 0 : y < height ? y | 0 : height - 1;
-  return row * width + column;
-}
 
 function getColourDifference({ planes }: WorkingImage, firstPixel: number, secondPixel: number): number {
   'worklet';
@@ -89,7 +83,11 @@ function sampleSide(start: Point, end: Point, image: WorkingImage, paperLuminanc
 }
 
 /** Compares the pixels just inside and just outside the visible sides of a candidate. */
-export function measureAppearance({ corners, sides }: QuadCandidate, image: WorkingImage) {
+export function measureAppearance(
+  { corners, sides }: QuadCandidate,
+  image: WorkingImage,
+  marks: PrintMark[],
+) {
   'worklet';
   const paperLuminance = estimatePaperLuminance(corners, image);
   const totals = corners.flatMap((corner, index) =>
@@ -106,5 +104,6 @@ export function measureAppearance({ corners, sides }: QuadCandidate, image: Work
     marginVariation: (getMean(innerVariations) + Math.max(...innerVariations)) / 2,
     backgroundMismatch: Math.max(...outerVariations) - Math.min(...outerVariations),
     backgroundBrightness: Math.max(...getSideMeans('outerBrightness')),
+    excludedPrint: measureExcludedPrint(corners, marks, paperLuminance),
   };
 }

@@ -28,15 +28,21 @@ function measureSkew(corners: Quad, { width, height }: Size): number {
   return Math.abs(first[0] * second[0] + first[1] * second[1] + first[2] * second[2]);
 }
 
-/** Measures how far a candidate is from a rectangle of ordinary proportions at the centre of the image. */
+/** Measures how far a candidate is from a whole rectangle of ordinary proportions at the image centre. */
 export function measureShape({ corners, sides }: QuadCandidate, size: Size) {
   'worklet';
+  const { width, height } = size;
+  const firstLength = (sides[0].length + sides[2].length) / 2;
+  const secondLength = (sides[1].length + sides[3].length) / 2;
+  const centreDistance = Math.hypot(
+    getMean(corners.map(({ x }) => x)) - width / 2,
+    getMean(corners.map(({ y }) => y)) - height / 2,
+  );
   return {
     skew: measureSkew(corners, size),
-    elongation: Math.log((sides[0].length + sides[2].length) / (sides[1].length + sides[3].length)) ** 2,
-    centreDistance: Math.hypot(
-      getMean(corners.map(({ x }) => x)) / size.width - 0.5,
-      getMean(corners.map(({ y }) => y)) / size.height - 0.5,
-    ),
+    elongation: Math.log(firstLength / secondLength) ** 2,
+    // Relative to the quad's size: a small quad away from the centre is usually a picture or another object.
+    centreOffset: centreDistance / Math.max(width, height) / Math.sqrt(firstLength * secondLength),
+    hiddenCornerCount: corners.filter(({ x, y }) => Math.min(x, y, width - x, height - y) < 0.5).length,
   };
 }

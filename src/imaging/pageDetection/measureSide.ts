@@ -12,11 +12,8 @@ const CORNER_WINDOW_LENGTH = 0.06;
 const MIN_SIDE_LENGTH = 0.1;
 
 const MIN_MEAN_SUPPORT = 0.3;
-/** An edge that continues past both corners belongs to the background, such as a tile joint. */
-const MAX_OVERSHOOT = 0.65;
-
 const GAP_PENALTY = 0.7;
-const OVERSHOOT_PENALTY = 2;
+const OVERSHOOT_PENALTY = 3;
 
 /** A possible corner, described along `line`, one of the two lines that meet there. */
 export interface Crossing {
@@ -86,7 +83,6 @@ export function measureSide(first: Crossing | null, second: Crossing | null): Si
   const support = end.cumulativeSupport - start.cumulativeSupport;
   if (support < MIN_MEAN_SUPPORT * length) return null;
   const outerSupport = start.supportBefore + end.supportAfter;
-  if (outerSupport > MAX_OVERSHOOT * 2 * CORNER_WINDOW_LENGTH) return null;
   return {
     line: start.line,
     length,

@@ -1,5 +1,7 @@
+import { limitLongSide } from '@/domain/documents/pageGeometry';
+
+import { downsampleChannel } from './downsampleChannel';
 import { LIVE_FRAME_LONG_SIDE, type PixelImage } from './pixelImage';
-import { downsampleChannel, getReducedSize } from './downsampleChannel';
 
 /** Reduces a camera luminance plane to the live frame that `detectPageQuad` takes. */
 export function sampleLuminancePlane(
@@ -9,7 +11,7 @@ export function sampleLuminancePlane(
   bytesPerRow: number,
 ): PixelImage {
   'worklet';
-  const size = getReducedSize({ width, height }, LIVE_FRAME_LONG_SIDE);
+  const size = limitLongSide({ width, height }, LIVE_FRAME_LONG_SIDE);
   const data = downsampleChannel(
     { data: plane, width, height, pixelStride: 1, rowStride: bytesPerRow },
     size,
