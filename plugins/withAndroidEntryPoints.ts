@@ -1,10 +1,10 @@
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withStringsXml } from 'expo/config-plugins';
 
-import { ENTRY_ACTIONS, getEntryLink } from '../src/domain/entryPoints/entryActions';
 import { MODULE_PACKAGE, renderEntryResources } from './android/entryResources';
 import { withLaunchIntentReset } from './android/withLaunchIntentReset';
 import { getResourceName, NATIVE_STRINGS } from './nativeStrings';
 import { withNativeFiles } from './withNativeFiles';
+import { ENTRY_ACTIONS, getEntryLink } from '../src/domain/entryPoints/entryActions';
 
 interface NamedElement {
   $: { 'android:name': string };

@@ -1,8 +1,8 @@
 import { type ConfigPlugin, IOSConfig, withInfoPlist } from 'expo/config-plugins';
 
-import { ENTRY_ACTIONS, getEntryLink, IOS_UNIQUE_SCHEME } from '../src/domain/entryPoints/entryActions';
 import { withWidgetTarget } from './ios/withWidgetTarget';
 import { getResourceName } from './nativeStrings';
+import { ENTRY_ACTIONS, getEntryLink, IOS_UNIQUE_SCHEME } from '../src/domain/entryPoints/entryActions';
 
 /** iOS looks each title up in InfoPlist.strings. ShortcutAppDelegateSubscriber.swift opens the type as a URL. */
 const SHORTCUT_ITEMS = ENTRY_ACTIONS.map((action) => ({

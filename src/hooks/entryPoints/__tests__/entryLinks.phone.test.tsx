@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-// This import replaces expo-linking with a mock, so it precedes the modules that use expo-linking.
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import * as linking from 'expo-linking';
 import { router, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
@@ -15,6 +15,12 @@ import { prebuildProject, runInTemporaryDirectory } from '../../../../scripts/na
 import { listFiles } from '../../../../scripts/native/listFiles';
 import { useEntryLinkNavigation } from '../useEntryLinkNavigation';
 
+jest.mock('expo-linking', () => ({
+  createURL: () => 'app:///',
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('@/services/systemUi', () => ({ markExternalLaunch: jest.fn() }));
 
 const APP_DIRECTORY = path.join(__dirname, '../../../app');
@@ -55,10 +61,8 @@ const PREBUILT_FILES = Platform.select({
   },
 });
 
-const linking = jest.requireMock('expo-linking');
 const linksByEntryPoint = {};
 let mountedScreens;
-let linkListener;
 
 beforeAll(
   () =>
@@ -105,17 +109,13 @@ function createRoutes() {
 /** The router itself gets only the root URL, as on Android after its 150 ms timeout. */
 async function launchApp(link = null) {
   mountedScreens = [];
-  linking.getLinkingURL = () => link;
-  linking.clearInitialURL = () => (link = null);
-  linking.addEventListener = (_type, listener) => {
-    linkListener = listener;
-    return { remove() {} };
-  };
+  linking.getLinkingURL.mockReturnValue(link);
+  linking.clearInitialURL.mockImplementation(() => linking.getLinkingURL.mockReturnValue(null));
   renderRouter(createRoutes());
   await act(async () => {});
 }
 
-const openLink = (url) => act(() => linkListener({ url }));
+const openLink = (url) => act(() => linking.addEventListener.mock.lastCall[1]({ url }));
 
 /** Presses Back until the app would close, and returns each pathname on the way. */
 function listBackPathnames() {
