@@ -1,7 +1,6 @@
+import { defineScreens } from './defineScreens';
 import { leaveAndReturn, waitForAdRequest } from '../support/ads';
 import { expect } from '../support/fixtures';
-
-import { defineScreens } from './defineScreens';
 
 defineScreens('ads', async ({ page, app, t, captureScreen }) => {
   const captureResult = async (name, value, format) => {

@@ -1,7 +1,6 @@
+import { defineScreens } from './defineScreens';
 import { expect } from '../support/fixtures';
 import { addSampleScans, addScans, dragRow } from '../support/history';
-
-import { defineScreens } from './defineScreens';
 
 defineScreens('history', async ({ page, app, t, captureScreen }) => {
   const reopenHistory = async () => {
@@ -23,6 +22,7 @@ defineScreens('history', async ({ page, app, t, captureScreen }) => {
   await page.mouse.up();
   await expect(app.getButton(t('common.undo'))).toBeVisible();
   await captureScreen('history-undo');
+  await app.pressButton(t('common.undo'));
 
   await addScans(page, [
     { value: `${'abandon '.repeat(11)}about` },

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
@@ -40,8 +41,12 @@ export function HistoryEmptyState({ listing, hasFailed, onClearFilters }: Histor
     );
   }
   return (
-    <EmptyState icon="search" title={t('history.noMatches.title')} message={t('history.noMatches.message')}>
-      <Button variant="secondary" label={t('history.filters.clear')} onPress={onClearFilters} />
-    </EmptyState>
+    <View style={styles.aboveKeyboard}>
+      <EmptyState icon="search" title={t('history.noMatches.title')} message={t('history.noMatches.message')}>
+        <Button variant="secondary" label={t('history.filters.clear')} onPress={onClearFilters} />
+      </EmptyState>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ aboveKeyboard: { flex: 1, maxHeight: 300 } });

@@ -5,7 +5,11 @@ import { TabHeader } from '@/components/navigation/TabHeader';
 import { Chip } from '@/components/primitives/Chip';
 import { IconButton } from '@/components/primitives/IconButton';
 import { ALL_SCANS, NO_SCANS, type ScanSelection } from '@/domain/history/scanSelection';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { ScanListing } from '@/services/history/scanReads';
+
+/** Below this width the long subtitle would wrap, and the list would move whenever it changes. */
+const LONG_SUBTITLE_MIN_WIDTH = 390;
 
 interface HistoryHeaderProps {
   listing: ScanListing | null;
@@ -17,13 +21,14 @@ interface HistoryHeaderProps {
 
 export function HistoryHeader({ listing, selectedCount, onSelect, onExport }: HistoryHeaderProps) {
   const { t } = useTranslation();
+  const totalKey = useScreenLayout().width < LONG_SUBTITLE_MIN_WIDTH ? 'history.shortTotal' : 'history.total';
   if (!listing?.totalCount) return <TabHeader title={t('tabs.history')} />;
 
   const { matchCount, totalCount: count } = listing;
   const matchSummary = matchCount < count ? t('history.matches', { matchCount, count }) : undefined;
   if (selectedCount === null) {
     return (
-      <TabHeader title={t('tabs.history')} subtitle={matchSummary ?? t('history.total', { count })}>
+      <TabHeader title={t('tabs.history')} subtitle={matchSummary ?? t(totalKey, { count })}>
         <IconButton
           icon="check-square"
           label={t('history.selection.start')}

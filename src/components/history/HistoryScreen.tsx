@@ -38,13 +38,15 @@ export function HistoryScreen() {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const { listing, hasFailed, loadNextPage } = useScanListing(filter);
   const { selection, setSelection, toggleScan } = useScanSelection(listing);
-  // Undo stays clear of the banner, so that a late tap does not land on the ad.
-  useSnackbarOffset(tabBarClearance + useAdBannerHeight('history'));
+  const bannerHeight = useAdBannerHeight('history');
 
   const matchCount = listing?.matchCount ?? 0;
   const selectedCount = selection && countSelectedScans(selection, matchCount);
   // Export and Delete act on the listing that is on screen, which can lag behind `filter`.
   const visibleQuery = { filter: listing?.filter ?? filter, selection };
+
+  // Undo stays clear of the banner, so that a late tap does not land on the ad.
+  useSnackbarOffset(tabBarClearance + (matchCount > 0 ? bannerHeight : 0));
 
   const openExport = () => setIsExportOpen(true);
   const deleteSelection = async () => {
