@@ -13,7 +13,8 @@ const READER_OPTIONS: ReaderOptions = {
     'UPCA',
     'UPCE',
     'Code128',
-    'Code39',
+    // 'Code39' would rewrite values that are also valid in Code 32 or full ASCII mode.
+    'Code39Std',
     'Code93',
     'ITF',
     'Codabar',

@@ -43,14 +43,15 @@ test.each([
   ['upc_a', '036000291452'],
   ['upc_e', '04252614'],
   ['code_128', 'Parcel-128'],
-  ['code_39', 'CODE-39'],
+  ['code_39', 'AB/C+D'],
+  ['code_39', '0CSSBD'],
   ['code_93', 'CODE-93'],
   ['itf', '15400141288763'],
   ['codabar', '40156'],
   ['aztec', 'Aztec ticket'],
   ['data_matrix', 'Data Matrix part'],
   ['pdf417', 'PDF417 boarding pass'],
-])('reads a clean %s without loading Skia', async (format, value) => {
+])('reads a clean %s, %s, without loading Skia', async (format, value) => {
   const loadSkia = jest.fn();
   const outcome = await decodeBytes(await createCodeImage(value, format), {}, { loadSkia });
   expect(outcome).toEqual({ status: 'found', codes: [{ format, value }] });
