@@ -66,6 +66,13 @@ defineScreens('vault', async ({ page, app, t, captureScreen }) => {
   await captureWithText('14-damaged', 'vault.item.damagedTitle');
   await pressButton('common.back');
 
+  await pressButton('common.settings');
+  await pressButton('vault.settings.changePin');
+  await captureWithText('21-change-pin', 'vault.setup.newTitle');
+  await pressButton('common.cancel');
+  await captureScreen('vault-22-settings');
+  await pressButton('common.back');
+
   await pressButton('vault.list.lock');
   await enterPin(page, '000');
   await captureScreen('vault-15-lock');

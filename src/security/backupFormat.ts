@@ -43,8 +43,7 @@ const CONTENT_SCHEMA = z.object({
   ),
 });
 
-export type BackupErrorReason =
-  'notBackup' | 'newerVersion' | 'tooLarge' | 'tooManyIterations' | 'cannotDecrypt';
+type BackupErrorReason = 'notBackup' | 'newerVersion' | 'tooLarge' | 'tooManyIterations' | 'cannotDecrypt';
 
 export class BackupError extends Error {
   constructor(readonly reason: BackupErrorReason) {

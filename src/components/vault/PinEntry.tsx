@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: SPACING.sm, marginBottom: 2 },
   message: { minHeight: 46, maxWidth: 324 },
-  progress: { minHeight: 38, marginTop: -SPACING.sm, justifyContent: 'center' },
+  progress: { minHeight: 38, marginTop: -SPACING.sm, marginBottom: SPACING.sm, justifyContent: 'center' },
   regularProgress: { marginBottom: SPACING.xl },
   countdown: { fontVariant: ['tabular-nums'] },
   footer: { minHeight: 48, marginTop: SPACING.sm },

@@ -43,7 +43,7 @@ export function UnlockView({ config, onReset }: { config: VaultConfig; onReset()
   };
 
   const recoverAccess = async () => {
-    if (!biometricType) return onReset();
+    if (!config.biometricEnabled) return onReset();
     const resetChoice = { label: t('vault.reset.action'), value: 'reset', variant: 'secondary' } as const;
     const choice = await requestChoice({
       title: t('vault.forgot.title'),

@@ -33,7 +33,10 @@ export function VaultSettingsSection() {
   const { t } = useTranslation();
   const services = useServices();
   const config = useVaultStore((state) => state.config);
-  const biometricType = useVaultStore((state) => state.biometricType);
+  // The switch stays while it is on, so that it can be turned off after the last enrolment is removed.
+  const biometricType = useVaultStore(
+    (state) => state.biometricType ?? (config?.biometricEnabled ? 'fingerprint' : null),
+  );
   const clipboardClearSeconds = useSetting('clipboardClearSeconds');
   const [isResetOpen, setIsResetOpen] = useState(false);
   useEffect(() => void loadVault(services), [services]);
