@@ -2,11 +2,11 @@ import { type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand';
 
+import type { Photo } from '@/domain/documents/types';
 import type { Size } from '@/domain/geometry';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { FrameAnalysis } from '@/imaging/capture/analyzeFrame';
 import { type CaptureStatus, createCaptureTracker } from '@/imaging/capture/createCaptureTracker';
-import type { Photo } from '@/domain/documents/types';
 import type { DocumentCameraHandle } from '@/platform/capture/types';
 import { playFeedback } from '@/services/feedback/playFeedback';
 import { showSnackbar } from '@/store/messageStore';

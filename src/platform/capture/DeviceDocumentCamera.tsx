@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useState } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -21,6 +21,8 @@ const ignoreDroppedFrame = () => undefined;
 
 export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailure }: DocumentCameraProps) {
   const [hasStarted, setHasStarted] = useState(false);
+  // Android reports a fatal error directly after the stop, before React renders the new state.
+  const hasStartedRef = useRef(false);
   const hasTorch = useCameraDevice('back')?.hasTorch;
   const photoOutput = usePhotoOutput({ targetResolution: PHOTO_SIZE, containerFormat: 'jpeg' });
 
@@ -56,6 +58,11 @@ export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailur
     },
   }));
 
+  function updateSessionState(isStarted: boolean): void {
+    hasStartedRef.current = isStarted;
+    setHasStarted(isStarted);
+  }
+
   return (
     <Camera
       device="back"
@@ -67,10 +74,10 @@ export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailur
       allowHapticsAndSystemSoundsPlayback
       // Android rejects a torch mode that is set before the session has started.
       torchMode={hasStarted && hasTorch ? (isTorchOn ? 'on' : 'off') : undefined}
-      onStarted={() => setHasStarted(true)}
-      onStopped={() => setHasStarted(false)}
+      onStarted={() => updateSessionState(true)}
+      onStopped={() => updateSessionState(false)}
       // An error in a running session, such as a superseded torch request, does not stop the picture.
-      onError={() => hasStarted || onFailure()}
+      onError={() => hasStartedRef.current || onFailure()}
       style={StyleSheet.absoluteFill}
     />
   );

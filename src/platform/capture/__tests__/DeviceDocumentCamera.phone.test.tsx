@@ -1,9 +1,15 @@
 import { act, render } from '@testing-library/react-native';
+import { Camera as ExpoCamera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { Camera, useFrameOutput, usePhotoOutput } from 'react-native-vision-camera';
 
 import DeviceDocumentCamera from '../DeviceDocumentCamera';
+import { requestCameraAccess } from '../requestCameraAccess';
 
+jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('react-native-worklets', () => ({ scheduleOnRN: (callback, value) => callback(value) }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
@@ -51,6 +57,28 @@ test('the torch is set only after the session starts, and only an error before t
   getLastArgument(Camera).onError(new Error('torch request was cancelled'));
   expect(getLastArgument(Camera).torchMode).toBe('on');
   expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test('an error in the same tick as the stop of a running session is a failure', () => {
+  const { onFailure } = renderCamera();
+  act(() => getLastArgument(Camera).onStarted());
+  const { onStopped, onError } = getLastArgument(Camera);
+  act(() => {
+    onStopped();
+    onError(new Error('camera is disabled'));
+  });
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, Platform.OS === 'ios'],
+  [{ granted: false, canAskAgain: true }, Platform.OS === 'ios'],
+  [{ granted: false, canAskAgain: false }, true],
+])('an access request with the response %j opens the settings: %s', async (response, expectsSettings) => {
+  openSettings.mockClear();
+  ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(response);
+  await requestCameraAccess();
+  expect(openSettings).toHaveBeenCalledTimes(Number(expectsSettings));
 });
 
 test('a photo is a JPEG with a file URI', async () => {
