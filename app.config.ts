@@ -43,7 +43,7 @@ const config: ExpoConfig = {
     entitlements: { 'com.apple.developer.networking.HotspotConfiguration': true },
     infoPlist: {
       ...NATIVE_STRINGS.en.permissions,
-      LSApplicationQueriesSchemes: ['gpay', 'tez', 'phonepe', 'paytmmp', 'bhim', 'upi'],
+      LSApplicationQueriesSchemes: ['gpay', 'tez', 'phonepe', 'paytmmp', 'bhim', 'upi', 'tel'],
     },
   },
   plugins: [

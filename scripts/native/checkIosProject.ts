@@ -67,6 +67,7 @@ export function checkIosProject(projectRoot: string): void {
     'paytmmp',
     'bhim',
     'upi',
+    'tel',
   ]);
   assert.deepEqual(readPlist('Scanwren/Scanwren.entitlements'), {
     'com.apple.developer.networking.HotspotConfiguration': true,

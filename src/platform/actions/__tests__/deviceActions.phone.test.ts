@@ -79,6 +79,16 @@ test('when no app takes an action, the user is told and offered Copy', async () 
   });
 });
 
+test.each([
+  [true, isAndroid],
+  [false, true],
+])('a rejected call with canOpenURL %s reports a missing app: %s', async (canOpen, expectsMessage) => {
+  openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  canOpenURL.mockResolvedValue(canOpen);
+  await runAction('tel:+49301234');
+  expect(getSnackbar() !== null).toBe(expectsMessage);
+});
+
 test('UPI uses the system chooser on Android and a list of installed apps on iOS', async () => {
   canOpenURL.mockImplementation(async (url) => /^(gpay|bhim):/.test(url));
   const pendingAction = runAction('upi://pay?pa=shop@upi&am=1.50');
