@@ -3,6 +3,12 @@ import { DAY_MS, parseUtcOffset } from './dateTime';
 /** Returns a zone's offset from UTC, in milliseconds, at the instant `utcMs`. */
 export type TimeZone = (utcMs: number) => number;
 
+/** Hermes uses the system's zone list, which on some phones has only the former name. */
+const FORMER_ZONE_NAMES = new Map([
+  ['asia/kolkata', 'Asia/Calcutta'],
+  ['europe/kyiv', 'Europe/Kiev'],
+]);
+
 function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
   try {
     return new Intl.DateTimeFormat('en-US', {
@@ -29,7 +35,9 @@ export function createNamedTimeZone(name: string): TimeZone | null {
   const areaIndex = name.search(
     /\b(?:Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//i,
   );
-  const formatter = createFormatter(name.slice(Math.max(0, areaIndex)));
+  const zoneName = name.slice(Math.max(0, areaIndex));
+  const formerName = FORMER_ZONE_NAMES.get(zoneName.toLowerCase());
+  const formatter = createFormatter(zoneName) ?? (formerName ? createFormatter(formerName) : null);
   if (!formatter) return null;
   return (utcMs) => {
     // Hermes implements the 2020 edition of Intl, which has no offset style for `timeZoneName`.
