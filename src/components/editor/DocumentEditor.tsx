@@ -56,7 +56,7 @@ export function DocumentEditor({ document }: { document: ScannedDocument }) {
             page={page}
             label={pageLabel}
             onSwipe={(pageOffset) =>
-              pages[selectedIndex + pageOffset] && selectPage(selectedIndex + pageOffset)
+              pages[selectedIndex + pageOffset] && selectPage(pages[selectedIndex + pageOffset].id)
             }
           />
           <View onLayout={measureControls} style={{ gap: SPACING.md, paddingBottom: bottomPadding }}>

@@ -13,7 +13,7 @@ import type { Page } from '@/domain/documents/types';
 
 import { THUMBNAIL_SIZE } from './PageStripItem';
 
-const SELECTED_THUMBNAIL_SIZE = { width: 84, height: 118 };
+const SELECTED_THUMBNAIL_SIZE = { width: 118, height: 118 };
 
 interface MovePageButtonProps {
   pages: Page[];

@@ -20,7 +20,7 @@ const INITIAL_ITEM_COUNT = 12;
 interface PageStripProps {
   pages: Page[];
   selectedIndex: number;
-  onSelect(index: number): void;
+  onSelect(pageId: string): void;
   onMove(page: Page, index: number): void;
   onAdd(): void;
 }

@@ -14,7 +14,7 @@ interface PageStripItemProps {
   page: Page;
   index: number;
   isSelected: boolean;
-  onSelect(index: number): void;
+  onSelect(pageId: string): void;
 }
 
 export const PageStripItem = memo(function PageStripItem({
@@ -30,7 +30,7 @@ export const PageStripItem = memo(function PageStripItem({
       role="radio"
       aria-label={t('editor.page', { pageNumber: index + 1 })}
       aria-checked={isSelected}
-      onPress={() => onSelect(index)}
+      onPress={() => onSelect(page.id)}
       style={[styles.item, isSelected && styles.selectedItem]}
     >
       <PageThumbnail page={page} {...THUMBNAIL_SIZE} />

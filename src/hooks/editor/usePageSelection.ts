@@ -15,12 +15,18 @@ function getNextIndex(previousPages: Page[], previousIndex: number, pages: Page[
   return candidates.find((index) => index >= 0) ?? 0;
 }
 
-export function usePageSelection(pages: Page[]): [number, (index: number) => void] {
+/** Returns the selected index, and a stable function that selects a page by its id. */
+export function usePageSelection(pages: Page[]): [number, (pageId: string) => void] {
   const [knownPages, setKnownPages] = useState(pages);
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  if (knownPages === pages) return [selectedIndex, setSelectedIndex];
-  const nextIndex = getNextIndex(knownPages, selectedIndex, pages);
-  setKnownPages(pages);
-  setSelectedIndex(nextIndex);
-  return [nextIndex, setSelectedIndex];
+  const [selectedId, setSelectedId] = useState<string>();
+  let selectedIndex = Math.max(
+    0,
+    knownPages.findIndex(({ id }) => id === selectedId),
+  );
+  if (knownPages !== pages) {
+    selectedIndex = getNextIndex(knownPages, selectedIndex, pages);
+    setKnownPages(pages);
+    setSelectedId(pages.at(selectedIndex)?.id);
+  }
+  return [selectedIndex, setSelectedId];
 }

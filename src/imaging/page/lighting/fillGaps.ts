@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/geometry';
 
 /** Four values per cell: red, green and blue, each multiplied by the fourth, a weight in 0..1. */
-export interface WeightedColors extends Size {
+interface WeightedColors extends Size {
   values: Float32Array;
 }
 
