@@ -37,7 +37,10 @@ test('acceptance check 8: captured pages keep their crop, filter, rotation and o
 
   await getRadio(page, 'Page 1').click();
   await getRadio(page, 'B&W').click();
+  await app.pressButton('Zoom in');
+  await expect(app.getButton('Zoom out')).toBeVisible();
   await app.pressButton('Rotate');
+  await expect(app.getButton('Zoom in')).toBeVisible();
   await startDrag(getRadio(page, 'Page 1'), { x: 64, y: 0 }, LONG_PRESS_MS);
   await expect.poll(async () => (await getRadio(page, 'Page 2').boundingBox()).x).toBeLessThan(30);
   await page.mouse.up();

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,9 +34,11 @@ export function PageStrip({ pages, selectedIndex, onSelect, onMove, onAdd }: Pag
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [scrollSize, measureScrollView] = useLayoutSize(0);
   const scrollOffset = scrollSize ? (selectedIndex + 0.5) * STRIP_ITEM_SIZE.width - scrollSize.width / 2 : 0;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, scrollOffset) });
-  }, [scrollRef, scrollOffset]);
+    // A screen that the camera covers cannot scroll.
+    if (isFocused) scrollRef.current?.scrollTo({ x: Math.max(0, scrollOffset) });
+  }, [scrollRef, scrollOffset, isFocused]);
 
   return (
     <View style={styles.strip}>

@@ -7,6 +7,7 @@ import { PageImage } from '@/components/pages/PageImage';
 import { IconButton } from '@/components/primitives/IconButton';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { getCropKey } from '@/domain/documents/pageEdits';
 import { fitSize, rotateSize } from '@/domain/documents/pageGeometry';
 import type { Page } from '@/domain/documents/types';
 import type { Size } from '@/domain/geometry';
@@ -32,7 +33,8 @@ export function ZoomablePage({ page, label, viewport, onSwipe }: ZoomablePagePro
     width: viewport.width - 2 * SPACING.md,
     height: viewport.height - 2 * SPACING.md,
   });
-  const { gesture, zoomStyle, isZoomed, toggleZoom } = usePageZoom(size, viewport, onSwipe);
+  const geometryKey = `${page.rotation}-${getCropKey(page.corners)}`;
+  const { gesture, zoomStyle, isZoomed, toggleZoom } = usePageZoom(size, viewport, geometryKey, onSwipe);
   return (
     <>
       <GestureDetector gesture={gesture}>

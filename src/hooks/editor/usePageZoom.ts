@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -32,10 +32,24 @@ function scaleAround(zoom: Zoom, targetScale: number, focus: Point, page: Size, 
   return constrainZoom({ x, y, scale }, page, viewport);
 }
 
-/** Pinch, double tap and pan for a page centred in `viewport`. While it is fitted, a swipe calls `onSwipe`. */
-export function usePageZoom(page: Size, viewport: Size, onSwipe: (pageOffset: number) => void) {
+/**
+ * Pinch, double tap and pan for a page centred in `viewport`. While it is fitted, a swipe calls `onSwipe`.
+ * A change of `resetKey` fits it again.
+ */
+export function usePageZoom(
+  page: Size,
+  viewport: Size,
+  resetKey: string,
+  onSwipe: (pageOffset: number) => void,
+) {
   const zoom = useSharedValue({ ...FITTED });
   const [isZoomed, setIsZoomed] = useState(false);
+  const [knownResetKey, setKnownResetKey] = useState(resetKey);
+  if (knownResetKey !== resetKey) {
+    setKnownResetKey(resetKey);
+    setIsZoomed(false);
+  }
+  useEffect(() => zoom.set({ ...FITTED }), [zoom, resetKey]);
 
   const toggleZoomAt = (focus: Point) => {
     'worklet';
