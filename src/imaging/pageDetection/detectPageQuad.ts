@@ -15,7 +15,7 @@ import { selectPage } from './selectPage';
 export { LIVE_FRAME_LONG_SIDE, PHOTO_LONG_SIDE, type PixelImage } from './pixelImage';
 
 // These limits bound the search time in cluttered scenes.
-const LIVE_LIMITS = { lineCount: 40, candidateCount: 32 };
+const LIVE_LIMITS = { lineCount: 36, candidateCount: 32 };
 const PHOTO_LIMITS = { lineCount: 80, candidateCount: 250 };
 
 /** Rotates clockwise `corners` to start at the top left, and normalises them to 0..1. */

@@ -1,13 +1,17 @@
 import type { Point } from '@/domain/geometry';
 
 import { getPixelCentre, type EdgeMap } from './detectEdges';
+import { isThinLine } from './isThinLine';
 import { fitLine, type Line } from './line';
 
 /** Cosine of the largest angle between an edge pixel's gradient and the mean gradient of its segment. */
-const MIN_GROWTH_ALIGNMENT = 0.87;
+const MIN_GROWTH_ALIGNMENT = 0.9;
 
 /** Noise and texture rarely align this many pixels. */
 const MIN_SEGMENT_PIXEL_COUNT = 5;
+
+/** Keeps lines of text from outranking the fragments of a side. */
+const THIN_LINE_WEIGHT = 0.4;
 
 /** Edge pixels that follow one straight or gently bent edge. */
 export interface Segment {
@@ -17,8 +21,9 @@ export interface Segment {
   weight: number;
 }
 
-function createSegment(pixels: Int32Array, { strength, width }: EdgeMap): Segment {
+function createSegment(pixels: Int32Array, edges: EdgeMap): Segment {
   'worklet';
+  const { strength, width } = edges;
   const count = pixels.length;
   const points: Point[] = [];
   let totalStrength = 0;
@@ -29,7 +34,8 @@ function createSegment(pixels: Int32Array, { strength, width }: EdgeMap): Segmen
   const line = fitLine(points);
   const length = count / Math.max(Math.abs(line.directionX), Math.abs(line.directionY));
   // The deduction ranks one long edge above fragments of the same total length.
-  return { line, points, weight: ((length - MIN_SEGMENT_PIXEL_COUNT / 2) * totalStrength) / count };
+  const weight = ((length - MIN_SEGMENT_PIXEL_COUNT / 2) * totalStrength) / count;
+  return { line, points, weight: isThinLine(edges, pixels[count >> 1]) ? THIN_LINE_WEIGHT * weight : weight };
 }
 
 /** Groups connected edge pixels that share a gradient direction, by breadth-first search. */

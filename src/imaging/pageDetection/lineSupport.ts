@@ -1,16 +1,15 @@
-import type { Size } from '@/domain/geometry';
+import type { Point, Size } from '@/domain/geometry';
 
-import { MAX_EDGE_STRENGTH, type EdgeMap } from './detectEdges';
+import { getPixelCentre, MAX_EDGE_STRENGTH, type EdgeMap } from './detectEdges';
 import type { Segment } from './growSegments';
-import { getPosition, type Line } from './line';
+import { isThinLine } from './isThinLine';
+import { getOffset, getPosition, type Line } from './line';
 
 /** Cosine of the largest angle between a line and an edge pixel that supports it. */
 const MIN_SUPPORT_ALIGNMENT = 0.92;
 
 /** Rules, lines of text and tile joints support a side less than a step between two surfaces does. */
 const THIN_LINE_SUPPORT = 0.8;
-const MAX_THIN_LINE_WIDTH = 3;
-const MIN_OPPOSITE_STRENGTH_RATIO = 0.93;
 
 /** An image border stands in for a side that is out of view, with less support than a visible edge. */
 const BORDER_SUPPORT = 0.5;
@@ -47,17 +46,24 @@ function clipLine(
   };
 }
 
-/** Tests for an opposite edge of similar strength on the dark side of `pixel`. `step` is 1 or the row length. */
-function isThinLine({ strength, normalX, normalY }: EdgeMap, pixel: number, step: number): boolean {
+/**
+ * The segment's own pixels support the line at any distance, so that they follow a curled or folded side.
+ * Where the segment branches into a background edge, the pixel nearest to the line is kept.
+ */
+function assignSegmentPixels(line: SupportedLine, { points }: Segment, imageWidth: number): void {
   'worklet';
-  const normal = step === 1 ? normalX : normalY;
-  const darkStep = normal[pixel] > 0 ? -step : step;
-  for (let distance = 1; distance <= MAX_THIN_LINE_WIDTH; distance++) {
-    const other = pixel + distance * darkStep;
-    if (normal[other] * normal[pixel] < 0)
-      return strength[other] > MIN_OPPOSITE_STRENGTH_RATIO * strength[pixel];
+  const distances = new Float32Array(line.edgePixels.length).fill(Infinity);
+  for (const point of points) {
+    const position = getPosition(line, point);
+    const distance = Math.abs(getOffset(line, point));
+    // A diagonal edge has fewer pixels than samples, so a pixel can support two.
+    for (let sample = (position - 0.25) | 0; sample <= position + 0.25; sample++) {
+      if (distance < distances[sample]) {
+        distances[sample] = distance;
+        line.edgePixels[sample] = (point.y | 0) * imageWidth + (point.x | 0);
+      }
+    }
   }
-  return false;
 }
 
 export function measureLineSupport(segment: Segment, edges: EdgeMap): SupportedLine {
@@ -66,14 +72,7 @@ export function measureLineSupport(segment: Segment, edges: EdgeMap): SupportedL
   const line = clipLine(segment.line, edges, false);
   const { x, y, directionX, directionY, cumulativeSupport, edgePixels } = line;
   const sampleCount = edgePixels.length;
-  // The segment's own pixels count at any distance from the line: they follow a curled or folded side.
-  for (const point of segment.points) {
-    const position = getPosition(line, point);
-    const pixel = (point.y | 0) * width + (point.x | 0);
-    // A diagonal edge has fewer pixels than samples, so a pixel can support two.
-    edgePixels[(position - 0.25) | 0] = pixel;
-    edgePixels[(position + 0.25) | 0] = pixel;
-  }
+  assignSegmentPixels(line, segment, width);
   const step = Math.abs(directionX) > Math.abs(directionY) ? width : 1;
   let totalStrength = 0;
   for (let sample = 0; sample < sampleCount; sample++) {
@@ -91,7 +90,7 @@ export function measureLineSupport(segment: Segment, edges: EdgeMap): SupportedL
       }
       edgePixels[sample] = best;
     }
-    if (best !== 0) totalStrength += strength[best] * (isThinLine(edges, best, step) ? THIN_LINE_SUPPORT : 1);
+    if (best !== 0) totalStrength += strength[best] * (isThinLine(edges, best) ? THIN_LINE_SUPPORT : 1);
     cumulativeSupport[sample + 1] = totalStrength / MAX_EDGE_STRENGTH;
   }
   return line;
@@ -115,4 +114,11 @@ export function createBorderLines(size: Size): SupportedLine[] {
 export function getCumulativeSupport({ cumulativeSupport }: SupportedLine, position: number): number {
   'worklet';
   return position <= 0 ? 0 : cumulativeSupport[Math.min(cumulativeSupport.length - 1, (position + 0.5) | 0)];
+}
+
+/** Returns the centre of the edge pixel that supports `line` beside `point`, or null in a gap. */
+export function getEdgePoint(line: SupportedLine, point: Point, imageWidth: number): Point | null {
+  'worklet';
+  const pixel = line.edgePixels[Math.floor(getPosition(line, point))];
+  return pixel ? getPixelCentre(pixel, imageWidth) : null;
 }

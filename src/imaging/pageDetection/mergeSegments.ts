@@ -6,7 +6,7 @@ const MAX_MERGE_DISTANCE = 1.8;
 const MIN_MERGE_ALIGNMENT = 0.985;
 
 /** Segments considered for each line that is kept. */
-const SEGMENTS_PER_LINE = 4;
+const SEGMENTS_PER_LINE = 5;
 
 const DIRECTION_BIN_COUNT = 12;
 const PARALLEL_DISCOUNT = 0.3;

@@ -7,7 +7,7 @@ export interface PixelImage {
 }
 
 /** Long side, in pixels, of the luminance frame that `sampleLuminancePlane` returns. */
-export const LIVE_FRAME_LONG_SIDE = 216;
+export const LIVE_FRAME_LONG_SIDE = 200;
 
 /** Long side, in pixels, to which callers reduce a photo before `detectPageQuad`. */
 export const PHOTO_LONG_SIDE = 960;

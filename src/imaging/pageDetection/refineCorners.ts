@@ -1,16 +1,8 @@
 import type { Point, Size } from '@/domain/geometry';
 
-import { getPixelCentre } from './detectEdges';
 import type { QuadCandidate } from './findQuadCandidates';
-import {
-  createLine,
-  fitLine,
-  getOffset,
-  getPosition,
-  interpolatePoints,
-  intersectLines,
-  type Line,
-} from './line';
+import { createLine, fitLine, getOffset, interpolatePoints, intersectLines, type Line } from './line';
+import { getEdgePoint } from './lineSupport';
 import type { PixelImage } from './pixelImage';
 
 const EDGE_SAMPLE_COUNT = 40;
@@ -86,11 +78,9 @@ export function refineCorners(
     const end = corners[(index + 1) % 4];
     const isHorizontal = Math.abs(line.directionX) > Math.abs(line.directionY);
     const samples = Array.from({ length: EDGE_SAMPLE_COUNT }, (_, sample) => {
-      const position = getPosition(line, interpolatePoints(start, end, (sample + 0.5) / EDGE_SAMPLE_COUNT));
-      const pixel = line.edgePixels[Math.floor(position)];
-      if (!pixel) return null;
-      const point = scalePoint(getPixelCentre(pixel, workingSize.width));
-      return snapToEdge(image, point, isHorizontal, Math.ceil(scaleX) + 1);
+      const pointOnSide = interpolatePoints(start, end, (sample + 0.5) / EDGE_SAMPLE_COUNT);
+      const point = getEdgePoint(line, pointOnSide, workingSize.width);
+      return point && snapToEdge(image, scalePoint(point), isHorizontal, Math.ceil(scaleX) + 1);
     });
     const sideLine = fitInlierLine(samples, tolerance) ?? createLine(scalePoint(start), scalePoint(end));
     return {
