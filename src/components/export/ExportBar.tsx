@@ -11,7 +11,7 @@ import { DESTINATION_ICONS } from './destinationIcons';
 import { ExportSheet } from './ExportSheet';
 
 /** Below this width, the longest translated labels fit only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 375;
+const MIN_WIDTH_FOR_ICONS = 384;
 
 interface ExportBarProps {
   documentId: string;

@@ -1,12 +1,13 @@
 import { openSettings, openURL } from 'expo-linking';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { findNodeHandle, Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { type LayoutRectangle, Platform, type View } from 'react-native';
 import Share from 'react-native-share';
 
 import { escapeUriFileName } from '@/domain/export/fileNames';
 
 import { getCompanionPackageName, getCompanionStoreUrl } from './companionConfig';
-import type { CompanionApp, SharingServices, StagedFile } from './types';
+import type { CompanionApp, ShareSheetOptions, SharingServices, StagedFile } from './types';
 import { ScanwrenNative } from '../../../modules/scanwren-native';
 import { getDeviceFile } from '../files/deviceFileStore';
 
@@ -15,6 +16,31 @@ const SCOPED_STORAGE_API_LEVEL = 30;
 
 function getFileUri({ path }: StagedFile): string {
   return escapeUriFileName(getDeviceFile(path).uri);
+}
+
+function measureView(view: View): Promise<LayoutRectangle> {
+  return new Promise((resolve) =>
+    view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })),
+  );
+}
+
+async function openShareSheet(files: StagedFile[], { title, anchor }: ShareSheetOptions): Promise<boolean> {
+  const urls = files.map(getFileUri);
+  // react-native-share anchors its popover to the centre of the window. Its undocumented `anchor` option
+  // reads a `bridge` property that the module does not implement, so it must not be passed.
+  if (Platform.OS === 'ios' && Platform.isPad && anchor?.current && urls.length === 1) {
+    await shareAsync(urls[0], { anchor: await measureView(anchor.current) });
+    // expo-sharing does not report whether a target was chosen.
+    return false;
+  }
+  const { success } = await Share.open({
+    // On Android `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps accept than ACTION_SEND.
+    ...(urls.length === 1 ? { url: urls[0] } : { urls }),
+    type: files[0].mimeType,
+    subject: title,
+    failOnCancel: false,
+  });
+  return success;
 }
 
 const androidCompanionApp: CompanionApp = {
@@ -39,19 +65,7 @@ export function createDeviceSharingServices(): SharingServices {
       saveImage: async (file) => void (await Asset.create(getFileUri(file))),
       openPermissionSettings: openSettings,
     },
-    async openShareSheet(files, { title, anchor }) {
-      const urls = files.map(getFileUri);
-      const anchorTag = findNodeHandle(anchor?.current ?? null);
-      const { success } = await Share.open({
-        // On Android `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps accept than ACTION_SEND.
-        ...(urls.length === 1 ? { url: urls[0] } : { urls }),
-        ...(anchorTag !== null && { anchor: anchorTag }),
-        type: files[0].mimeType,
-        subject: title,
-        failOnCancel: false,
-      });
-      return success;
-    },
+    openShareSheet,
     companionApp: Platform.OS === 'android' ? androidCompanionApp : null,
   };
 }

@@ -12,7 +12,7 @@ export interface StagedFile {
 export interface ShareSheetOptions {
   /** Mail apps use it as the subject. */
   title?: string;
-  /** The view that the popover points at on iPad. Without one, the popover is centred. */
+  /** The view that the iPad popover for a single file points at. Any other popover is centred. */
   anchor?: RefObject<View | null>;
 }
 
@@ -30,7 +30,7 @@ export interface SharingServices {
     saveImage(file: StagedFile): Promise<void>;
     openPermissionSettings(): Promise<void>;
   };
-  /** Resolves to false when the user cancels. True means that a target was chosen, not that it delivered. */
+  /** Resolves to true only when the system reports that a target was chosen, which does not imply delivery. */
   openShareSheet(files: StagedFile[], options: ShareSheetOptions): Promise<boolean>;
   /** Null where the system cannot address one app. */
   companionApp: CompanionApp | null;

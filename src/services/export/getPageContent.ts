@@ -1,6 +1,6 @@
 import type { Page } from '@/domain/documents/types';
 import type { ExportOptions } from '@/domain/export/exportOptions';
-import { getNextQuality, getReducedLongSide, REDUCED_SIZES } from '@/domain/export/reducedSizes';
+import { getExportScale, getNextQuality, INITIAL_JPEG_QUALITIES } from '@/domain/export/imageSizes';
 
 import { getRenderedPage, renderPageImage } from '../documents/pageImages';
 import type { DocumentServices } from '../documents/types';
@@ -14,17 +14,16 @@ export async function getPageContent(
   page: Page,
   { format, size }: ImageOptions,
 ): Promise<FileContent> {
-  const renderedPage = await getRenderedPage(services, page);
-  const reducedSize = size === 'full' ? null : REDUCED_SIZES[size];
-  const longSide = getReducedLongSide(renderedPage, reducedSize?.maxPixelCount ?? Infinity);
-  if (format === 'png')
+  const { path, width, height } = await getRenderedPage(services, page);
+  const longSide = Math.floor(Math.max(width, height) * getExportScale({ width, height }, size));
+  if (format === 'png') {
     return (await renderPageImage(services, page, { format, longSide, quality: 100 })).bytes;
-  if (!reducedSize) return renderedPage.path;
+  }
 
   const renderJpeg = async (quality: number): Promise<Uint8Array> => {
     const { bytes } = await renderPageImage(services, page, { format: 'jpeg', longSide, quality });
-    const nextQuality = getNextQuality(quality, bytes.length, reducedSize.maxJpegByteCount);
+    const nextQuality = getNextQuality(quality, bytes.length, size);
     return nextQuality === null ? bytes : renderJpeg(nextQuality);
   };
-  return renderJpeg(reducedSize.quality);
+  return size === 'full' ? path : renderJpeg(INITIAL_JPEG_QUALITIES[size]);
 }

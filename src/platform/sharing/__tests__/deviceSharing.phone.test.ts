@@ -1,5 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
@@ -9,6 +10,7 @@ import { createDeviceSharingServices } from '../createDeviceSharingServices';
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { companionPackageName: 'org.example.pdf' } } }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('../../../../modules/scanwren-native', () => ({
   ScanwrenNative: { sendImagesToPackage: jest.fn() },
@@ -19,6 +21,7 @@ jest.mock('../../files/deviceFileStore', () => ({
 
 const FILES = ['cache/A, B 01.jpg', 'cache/A, B 02.jpg'].map((path) => ({ path, mimeType: 'image/jpeg' }));
 const URIS = ['file:///cache/A%2C%20B%2001.jpg', 'file:///cache/A%2C%20B%2002.jpg'];
+const anchor = { current: { measureInWindow: (callback) => callback(24, 900, 720, 56) } };
 const { gallery, openShareSheet, companionApp } = createDeviceSharingServices();
 
 afterEach(() => jest.clearAllMocks());
@@ -50,17 +53,17 @@ test('an image is saved without an album, under a URI from which Android can rea
   expect(Asset.create.mock.calls).toEqual([[URIS[0]]]);
 });
 
-test('several files go to one share sheet, anchored to the given view, without a permission', async () => {
-  expect(await openShareSheet(FILES, { title: 'A, B', anchor: { current: 42 } })).toBe(true);
+test('several files go to one share sheet, without a permission or the native anchor option', async () => {
+  expect(await openShareSheet(FILES, { title: 'A, B', anchor })).toBe(true);
   expect(Share.open.mock.calls).toEqual([
-    [{ urls: URIS, type: 'image/jpeg', subject: 'A, B', anchor: 42, failOnCancel: false }],
+    [{ urls: URIS, type: 'image/jpeg', subject: 'A, B', failOnCancel: false }],
   ]);
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('one file is shared as a single URL, and cancelling resolves to false', async () => {
   Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
-  expect(await openShareSheet([FILES[0]], {})).toBe(false);
+  expect(await openShareSheet([FILES[0]], { anchor })).toBe(false);
   expect(Share.open).toHaveBeenCalledWith({ url: URIS[0], type: 'image/jpeg', failOnCancel: false });
 });
 
@@ -84,5 +87,12 @@ if (Platform.OS === 'android') {
     expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/apps/details?id=org.example.pdf');
   });
 } else {
+  test('on iPad, the popover for one file points at the anchor view', async () => {
+    jest.spyOn(Platform, 'isPad', 'get').mockReturnValueOnce(true);
+    await openShareSheet([FILES[0]], { anchor });
+    expect(shareAsync).toHaveBeenCalledWith(URIS[0], { anchor: { x: 24, y: 900, width: 720, height: 56 } });
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+
   test('there is no companion app to address', () => expect(companionApp).toBeNull());
 }
