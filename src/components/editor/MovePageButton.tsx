@@ -6,6 +6,7 @@ import { PageThumbnail } from '@/components/pages/PageThumbnail';
 import { ActionTile } from '@/components/primitives/ActionTile';
 import { ButtonRow } from '@/components/primitives/ButtonRow';
 import { IconButton } from '@/components/primitives/IconButton';
+import { LiveText } from '@/components/primitives/LiveText';
 import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
@@ -50,9 +51,9 @@ export function MovePageButton({ pages, selectedIndex, onMove }: MovePageButtonP
             );
           })}
         </View>
-        <Text aria-live="polite" variant="bodyStrong" align="center">
+        <LiveText variant="bodyStrong" align="center">
           {t('editor.pagePosition', { pageNumber: selectedIndex + 1, pageCount: pages.length })}
-        </Text>
+        </LiveText>
         <ButtonRow>
           {moves.map(({ index, ...tile }) => (
             <ActionTile

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getTintBackground } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ interface NoticeProps {
 export function Notice({ tone, title, message, icon, children }: PropsWithChildren<NoticeProps>) {
   const { colors } = useTheme();
   const color = `${tone}Text` as const;
+  useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('. ') : '');
   return (
     <View
       style={[

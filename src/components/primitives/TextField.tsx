@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { RevealButton } from './RevealButton';
 import { Text } from './Text';
 
@@ -73,9 +74,9 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" variant="bodySmall" color="errorText">
+        <LiveText role="alert" variant="bodySmall" color="errorText">
           {error}
-        </Text>
+        </LiveText>
       ) : (
         !!hint && (
           <Text variant="bodySmall" color="textMuted">

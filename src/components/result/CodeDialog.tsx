@@ -43,7 +43,7 @@ export function CodeDialog({ code, title, onClose }: { code: DecodedCode; title:
       onClose={onClose}
     >
       {!isTooLong && (
-        <View role="img" aria-label={title} style={[styles.code, { width: size, height: size }]}>
+        <View accessible role="img" aria-label={title} style={[styles.code, { width: size, height: size }]}>
           {svg === undefined && <LoadingState />}
           {svg === null && <QrCodeView value={code.value} size={size} />}
           {!!svg && <SvgXml xml={svg} width={size} height={size} />}
