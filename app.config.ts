@@ -54,6 +54,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // An app built with Xcode 27 is terminated at launch unless it uses the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // From iOS 17, the system's event form needs no calendar access at all.
     [
       'expo-calendar',

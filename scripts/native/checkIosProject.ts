@@ -59,6 +59,8 @@ export function checkIosProject(projectRoot: string): void {
     USAGE_DESCRIPTION_KEYS,
   );
   assert.equal(infoPlist.UIBackgroundModes, undefined);
+  assert(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
+  assert.match(readText('Scanwren/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
   assert.deepEqual(IOSConfig.Scheme.getSchemesFromPlist(infoPlist), ['app', 'com.scanwren.app', 'scanwren']);
   assert.deepEqual(infoPlist.LSApplicationQueriesSchemes, [
     'gpay',
