@@ -1,6 +1,7 @@
 import { NewerDatabaseError } from '@/database/migrateDatabase';
 import { openDatabase } from '@/database/openDatabase';
 import { readSettings } from '@/database/settingsRepository';
+import type { Database } from '@/database/types';
 import type { AppServices, Services } from '@/platform/services';
 import { applyLanguage } from '@/services/settings/applyLanguage';
 import { useSettingsStore } from '@/store/settingsStore';
@@ -10,9 +11,13 @@ import { loadFonts } from './loadFonts';
 export type StartupResult =
   { status: 'ready'; services: AppServices } | { status: 'newerDatabase' | 'storageError' };
 
+/** Android mounts the app again when it recreates the activity, and the connection must keep one queue. */
+const openDatabases = new WeakMap<Services, Database>();
+
 async function openStorage(services: Services): Promise<StartupResult> {
   try {
-    const database = await openDatabase(await services.openConnection());
+    const database = openDatabases.get(services) ?? (await openDatabase(await services.openConnection()));
+    openDatabases.set(services, database);
     useSettingsStore.setState(await readSettings(database));
     return { status: 'ready', services: { ...services, database } };
   } catch (error) {
