@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { TorchButton } from '@/components/camera/TorchButton';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { IconButton } from '@/components/primitives/IconButton';
 
-/** About 2x on common phones, whose maximum zoom differs. */
-const BUTTON_ZOOM = 0.2;
+/** About 2× to 3×. The zoom ratio is linear in this value on Android, and exponential on iOS. */
+const BUTTON_ZOOM = Platform.OS === 'android' ? 0.35 : 0.2;
 
 interface ScannerToolbarProps {
   hasCamera: boolean;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,8 +14,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { analyzeFrame } from '@/imaging/capture/analyzeFrame';
 
 import type { DocumentCameraProps } from './types';
-
-const PHOTO_SIZE = CommonResolutions.UHD_4_3;
+import { TEMPORARY_IMAGE_DIRECTORY } from '../decoding/types';
+import { getDeviceFile } from '../files/deviceFileStore';
 
 /** Frames that arrive during an analysis are dropped by design; without a listener each logs a warning. */
 const ignoreDroppedFrame = () => undefined;
@@ -24,7 +25,10 @@ export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailur
   // Android reports a fatal error directly after the stop, before React renders the new state.
   const hasStartedRef = useRef(false);
   const hasTorch = useCameraDevice('back')?.hasTorch;
-  const photoOutput = usePhotoOutput({ targetResolution: PHOTO_SIZE, containerFormat: 'jpeg' });
+  const photoOutput = usePhotoOutput({
+    targetResolution: CommonResolutions.UHD_4_3,
+    containerFormat: 'jpeg',
+  });
 
   const processFrame = useCallback(
     (frame: Frame) => {
@@ -50,11 +54,16 @@ export default function DeviceDocumentCamera({ ref, isTorchOn, onFrame, onFailur
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const { filePath } = await photoOutput.capturePhotoToFile(
-        { flashMode: 'off', enableShutterSound: false },
-        {},
-      );
-      return { uri: `file://${filePath}`, ...PHOTO_SIZE };
+      const photo = await photoOutput.capturePhoto({ flashMode: 'off', enableShutterSound: false }, {});
+      try {
+        // Unlike the library's own temporary directory, this one is emptied at the next launch after a kill.
+        const file = getDeviceFile(`${TEMPORARY_IMAGE_DIRECTORY}/${randomUUID()}.jpg`);
+        file.parentDirectory.create({ intermediates: true, idempotent: true });
+        await photo.saveToFileAsync(decodeURIComponent(new URL(file.uri).pathname));
+        return { uri: file.uri, width: photo.width, height: photo.height };
+      } finally {
+        photo.dispose();
+      }
     },
   }));
 

@@ -16,8 +16,14 @@ jest.mock('react-native-vision-camera', () => ({
   CommonResolutions: { VGA_4_3: { width: 480, height: 640 }, UHD_4_3: { width: 3024, height: 4032 } },
   useCameraDevice: () => ({ hasTorch: true }),
   useFrameOutput: jest.fn(),
-  usePhotoOutput: jest.fn(() => ({ capturePhotoToFile: async () => ({ filePath: '/cache/photo.jpg' }) })),
+  usePhotoOutput: jest.fn(() => ({ capturePhoto: async () => mockPhoto })),
 }));
+
+jest.mock('../../files/deviceFileStore', () => ({
+  getDeviceFile: () => ({ uri: 'file:///app%20cache/photo.jpg', parentDirectory: { create() {} } }),
+}));
+
+const mockPhoto = { width: 3000, height: 4000, saveToFileAsync: jest.fn(), dispose: jest.fn() };
 
 function renderCamera() {
   const props = { ref: createRef(), isTorchOn: true, onFrame: jest.fn(), onFailure: jest.fn() };
@@ -81,8 +87,14 @@ test.each([
   expect(openSettings).toHaveBeenCalledTimes(Number(expectsSettings));
 });
 
-test('a photo is a JPEG with a file URI', async () => {
+test('a photo is saved as a JPEG in the cache and disposed', async () => {
   const { ref } = renderCamera();
   expect(getLastArgument(usePhotoOutput).containerFormat).toBe('jpeg');
-  expect(await ref.current.takePhoto()).toMatchObject({ uri: 'file:///cache/photo.jpg' });
+  expect(await ref.current.takePhoto()).toEqual({
+    uri: 'file:///app%20cache/photo.jpg',
+    width: 3000,
+    height: 4000,
+  });
+  expect(mockPhoto.saveToFileAsync).toHaveBeenCalledWith('/app cache/photo.jpg');
+  expect(mockPhoto.dispose).toHaveBeenCalledTimes(1);
 });
