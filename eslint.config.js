@@ -1,7 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const i18nextPlugin = require('eslint-plugin-i18next');
 const globals = require('globals');
 
 const TEST_FILES = ['**/__tests__/**'];
@@ -44,6 +43,14 @@ const IMPURE_IMPORTS = {
   regex: '^(react($|-)|expo($|-)|@expo/|@/(?!domain/|constants/))',
   message: 'domain/ is pure TypeScript and imports only domain/ and constants/.',
 };
+
+const TEXT_ATTRIBUTE = 'JSXAttribute[name.name=/(label|title|message|placeholder|hint)$/i]';
+const WORD_LITERAL = 'Literal[value=/[a-z]/i][value=type(string)]';
+const LITERAL_TEXT_SELECTOR = [
+  'JSXText[value=/[a-z]/i]',
+  `${TEXT_ATTRIBUTE} > ${WORD_LITERAL}`,
+  `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer > ${WORD_LITERAL}`,
+].join(', ');
 
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -88,23 +95,10 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.tsx'],
     ignores: TEST_FILES,
-    plugins: { i18next: i18nextPlugin },
     rules: {
-      'i18next/no-literal-string': [
+      'no-restricted-syntax': [
         'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'aria-label',
-              'accessibility(Label|Hint)',
-              'label',
-              'message',
-              'placeholder',
-              '(sub)?title',
-            ],
-          },
-        },
+        { selector: LITERAL_TEXT_SELECTOR, message: 'Translate visible text with i18next.' },
       ],
     },
   },
