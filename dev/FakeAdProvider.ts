@@ -1,7 +1,6 @@
-import { create } from 'zustand';
-
 import type { BannerSlot } from '@/domain/ads/adPlacements';
 import type { AdProvider, BannerAd } from '@/platform/ads/types';
+import { create } from 'zustand';
 
 export const FAKE_AD_MODES = ['instant', 'slow', 'failing', 'absent'] as const;
 type FakeAdMode = (typeof FAKE_AD_MODES)[number];

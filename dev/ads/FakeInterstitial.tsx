@@ -1,13 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-
 import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { devAdProvider } from './devAdProvider';
 import { simulateLeaveAndReturn } from './simulateLeaveAndReturn';

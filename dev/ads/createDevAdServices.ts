@@ -1,11 +1,9 @@
-import { Platform } from 'react-native';
-
 import { subscribeToConnectivity } from '@/platform/ads/subscribeToConnectivity';
 import type { AdServices } from '@/platform/ads/types';
+import { Platform } from 'react-native';
 
 import { exposeDevControls } from '../devControls';
 import { FAKE_AD_MODES } from '../FakeAdProvider';
-
 import { devAdProvider, useDevNetworkStore } from './devAdProvider';
 
 const MODE_STORAGE_KEY = 'scanwren.dev.adMode';

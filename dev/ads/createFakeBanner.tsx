@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { BannerSlot } from '@/domain/ads/adPlacements';
 import type { BannerAd } from '@/platform/ads/types';
+import { StyleSheet, View } from 'react-native';
 
 interface Creative {
   icon: IconName;

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
 import { FakeAdProvider } from '../FakeAdProvider';
-
 import { createFakeBanner } from './createFakeBanner';
 
 export const devAdProvider = new FakeAdProvider(createFakeBanner);

@@ -1,13 +1,11 @@
-import { useStore } from 'zustand';
-
 import { Chip } from '@/components/primitives/Chip';
 import { useServices } from '@/contexts/ServicesContext';
 import { saveSetting } from '@/services/settings/saveSetting';
+import { useStore } from 'zustand';
 
 import { devAdProvider, useDevNetworkStore } from '../ads/devAdProvider';
 import { simulateLeaveAndReturn } from '../ads/simulateLeaveAndReturn';
 import { FAKE_AD_MODES } from '../FakeAdProvider';
-
 import { PanelSection } from './PanelSection';
 
 export function AdSection() {

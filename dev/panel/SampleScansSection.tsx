@@ -1,13 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-
 import { Chip } from '@/components/primitives/Chip';
 import { useServices } from '@/contexts/ServicesContext';
 import { saveScans } from '@/services/history/scanWrites';
 import { showToast } from '@/store/messageStore';
-
-import { createSampleScans, SAMPLE_SCAN_COUNT } from '../sampleData/createSampleScans';
+import { randomUUID } from 'expo-crypto';
 
 import { PanelSection } from './PanelSection';
+import { createSampleScans, SAMPLE_SCAN_COUNT } from '../sampleData/createSampleScans';
 
 export function SampleScansSection() {
   const { database } = useServices();
