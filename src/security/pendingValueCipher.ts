@@ -33,7 +33,3 @@ export async function decryptPendingValue(services: KeyServices, encrypted: stri
   const [iv, cipherText] = encrypted.split(':');
   return decryptJson(await getOrCreateKey(services), { iv, cipherText }, ADDITIONAL_DATA);
 }
-
-export function deletePendingValueKey({ keystore }: KeyServices): Promise<void> {
-  return enqueueKeyTask(() => keystore.delete(KEYSTORE_ENTRY));
-}

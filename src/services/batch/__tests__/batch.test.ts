@@ -14,10 +14,7 @@ import { detectBatchCode, removeBatchItem, resumeBatch, startBatch } from '../ba
 import { enqueueBatchWrite } from '../batchStorage';
 import { discardBatch, finishBatch } from '../endBatch';
 
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('node:crypto'),
-  getRandomBytesAsync: async (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
-}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/services/feedback/playFeedback', () => ({ playFeedback: jest.fn() }));
 jest.mock('@/services/vault/storeInVault', () => ({ storeCodesInVault: async () => false }));
 jest.useFakeTimers();
