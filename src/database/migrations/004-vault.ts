@@ -19,4 +19,5 @@ CREATE TABLE vault_items (
   cipher_text TEXT NOT NULL,
   created_at TEXT NOT NULL
 );
+CREATE TABLE vacuum_requests (id INTEGER PRIMARY KEY);
 `;

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { SqlExecutor } from '@/database/types';
 import { readVaultItems, writeVaultItems } from '@/database/vaultItemRepository';
-import { deleteScansByValue, purgeDeletedRows, rebuildDatabase } from '@/database/vaultPlaintextRemoval';
+import { deleteScansByValue, purgeDeletedRows, runPendingVacuum } from '@/database/vaultPlaintextRemoval';
 import type { DecodedCode, ScanRecord } from '@/domain/scan';
 import { createUniqueLabel, type VaultItem } from '@/domain/vault';
 import { decryptCode, encryptItem } from '@/security/itemCipher';
@@ -49,6 +49,8 @@ async function writeCodes(
   const items = await createNewItems(database, session, codes);
   const encryptedItems = await Promise.all(items.map((item) => encryptItem(session.key, item)));
   const values = codes.map((code) => code.value);
+  // A pending Undo or Reopen can hold one of the values, and would restore its plaintext.
+  showSnackbar(null);
   const deletedScanCount = await database.runTransaction(async (transaction) => {
     await writeVaultItems(transaction, encryptedItems);
     await writeAlongside?.(transaction);
@@ -57,9 +59,8 @@ async function writeCodes(
   const summaries = items.map(({ id, kind, label, createdAt }) => ({ id, kind, label, createdAt }));
   updateSessionItems((storedSummaries) => [...summaries, ...storedSummaries]);
   if (deletedScanCount > 0) incrementScanRevision();
-  // The items are committed, so a failed clean-up is not a failed save. The next launch repeats the purge.
-  await purgeDeletedRows(database).catch(() => undefined);
-  if (deletedScanCount > 0) rebuildDatabase(database).catch(() => undefined);
+  await purgeDeletedRows(database);
+  void runPendingVacuum(database);
   showToast(items.length > 0 ? t('vault.stored', { count: items.length }) : t('vault.alreadyStored'));
 }
 

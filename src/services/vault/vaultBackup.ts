@@ -43,7 +43,8 @@ export async function importBackup(
   const added = itemsToWrite.size - matchingItems.length;
   await Promise.all(
     matchingItems.map(async (item) => {
-      if (await decryptCode(key, item)) itemsToWrite.delete(item.id);
+      const { label } = await decryptSummary(key, item);
+      if (label !== null && (await decryptCode(key, item))) itemsToWrite.delete(item.id);
     }),
   );
   const repaired = itemsToWrite.size - added;

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { deleteVaultConfig, writeVaultConfig } from '@/database/vaultConfigRepository';
 import { deleteAllVaultItems } from '@/database/vaultItemRepository';
+import { purgeDeletedRows } from '@/database/vaultPlaintextRemoval';
 import { DEFAULT_AUTO_LOCK_SECONDS } from '@/domain/vault';
 import { NO_LOCKOUT } from '@/security/lockout';
 import { createPinRecord, createVaultKeys, deleteVaultKeys } from '@/security/vaultKeys';
@@ -72,6 +73,7 @@ export function resetVault(services: VaultAccessServices): Promise<void> {
     lockVault('manual');
     // The reset is committed, and the next setup replaces keys that could not be deleted.
     await deleteVaultKeys(services).catch(() => undefined);
+    await purgeDeletedRows(services.database);
     showToast(t('vault.reset.done'));
   });
 }

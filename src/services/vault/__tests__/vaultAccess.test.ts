@@ -1,5 +1,5 @@
 import { readVaultConfig } from '@/database/vaultConfigRepository';
-import { hasVaultItems } from '@/database/vaultItemRepository';
+import { hasVaultItems, readVaultItems } from '@/database/vaultItemRepository';
 import { useSettingsStore } from '@/store/settingsStore';
 import { lockVault, useVaultStore } from '@/store/vaultStore';
 
@@ -170,8 +170,10 @@ describe('key loss and reset', () => {
   });
 
   test('a reset erases the items, PIN and key, and an interrupted setup can be repeated', async () => {
+    const [{ cipherText }] = await readVaultItems(services.database);
     await resetVault(services);
     expect([getState().session, services.keystore.entries.size]).toEqual([null, 0]);
+    expect(services.findFilesContaining(cipherText)).toEqual([]);
     const removeFault = await injectWriteFault(services, 'INSERT ON vault_config');
     await expect(setUpVault(services, PIN)).rejects.toMatchObject(DISK_FULL);
     await removeFault();
