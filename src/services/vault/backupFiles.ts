@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 
 import type { AppServices } from '@/platform/services';
 import { assertBackupSize, BackupError, MAX_BACKUP_MEGABYTES, parseBackup } from '@/security/backupFormat';
@@ -10,6 +11,9 @@ import { showSnackbar } from '@/store/messageStore';
 import { useVaultStore } from '@/store/vaultStore';
 
 import { createBackup } from './vaultBackup';
+
+// Android would copy a file of any size on the main thread, before its size can be refused.
+const PICKER_OPTIONS = { base64: false, copyToCacheDirectory: Platform.OS !== 'android' };
 
 let isPickerOpen = false;
 
@@ -41,14 +45,14 @@ export async function pickBackup({ files }: Pick<AppServices, 'files'>): Promise
   if (isPickerOpen) return;
   isPickerOpen = true;
   try {
-    const asset = (await runWithSystemUi(() => getDocumentAsync({ base64: false }))).assets?.[0];
+    const asset = (await runWithSystemUi(() => getDocumentAsync(PICKER_OPTIONS))).assets?.[0];
     if (!asset) return;
     try {
       assertBackupSize(asset.size ?? 0);
       const backup = parseBackup(await files.readExternalFile(asset.uri));
       useVaultStore.setState({ importStep: { name: 'picked', fileName: asset.name, backup } });
     } finally {
-      await files.deleteExternalFile(asset.uri);
+      await files.deleteExternalFile(asset.uri).catch(() => undefined);
     }
   } catch (error) {
     const message = describeBackupError(error, t('vault.backup.readFailed'));

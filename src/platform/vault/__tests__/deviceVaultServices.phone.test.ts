@@ -1,11 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
+import '@/i18n';
+import { acquireScreenProtection } from '@/services/vault/acquireScreenProtection';
+import { pickBackup } from '@/services/vault/backupFiles';
+import { useVaultStore } from '@/store/vaultStore';
+
 import { createDeviceVaultServices } from '../createDeviceVaultServices';
 
 jest.mock('../../../../modules/scanwren-native', () => ({}));
+jest.mock('expo-document-picker');
 jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store', () => ({ WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6, setItemAsync: jest.fn() }));
 jest.mock('expo-local-authentication', () => {
@@ -57,4 +64,26 @@ test('screen protection calls the app switcher API only on iOS', async () => {
   await setScreenProtected(false);
   expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(1);
   expect(ScreenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(appSwitcherCallCount);
+});
+
+test('screen protection is applied again after a release that failed with the activity', async () => {
+  const releaseProtection = acquireScreenProtection({ setScreenProtected });
+  await new Promise(setImmediate);
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  ScreenCapture.allowScreenCaptureAsync.mockRejectedValueOnce(new Error('MissingActivity'));
+  releaseProtection();
+  await new Promise(setImmediate);
+  ScreenCapture.preventScreenCaptureAsync.mockClear();
+  acquireScreenProtection({ setScreenProtected });
+  await new Promise(setImmediate);
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
+});
+
+test('an oversized backup is refused unread, and Android does not copy it first', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'content://video', name: 'a.mp4', size: 2 ** 32 }] });
+  const files = { readExternalFile: jest.fn(), deleteExternalFile: async () => undefined };
+  await pickBackup({ files });
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
+  expect(files.readExternalFile).not.toHaveBeenCalled();
+  expect(useVaultStore.getState().importStep.message).toBe('A backup can be at most 16 MB.');
 });
