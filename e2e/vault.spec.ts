@@ -10,6 +10,8 @@ import {
   TEST_SEED,
 } from './support/vaultDriver';
 
+const NO_APP_MESSAGE = 'No app on this phone can do this.';
+
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test.beforeEach(({ page }) => page.clock.install());
@@ -45,6 +47,11 @@ test('a backup survives auto-lock, a forgotten PIN and a reset', async ({ page, 
   const fillField = (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text);
   const setOutcome = (outcome) =>
     page.evaluate((value) => window.scanwrenDev.services.authenticator.setOutcome(value), outcome);
+  const waitForPromptCount = (promptCount) =>
+    page.waitForFunction(
+      (count) => window.scanwrenDev.services.authenticator.promptCount === count,
+      promptCount,
+    );
   const leaveUntilLocked = async () => {
     await app.setAppStatus('background');
     await page.clock.fastForward(61_000);
@@ -65,32 +72,53 @@ test('a backup survives auto-lock, a forgotten PIN and a reset', async ({ page, 
       'Import a backup',
       await createBackupFile([
         { kind: 'seed', label: 'Wallet', value: TEST_SEED },
-        { kind: 'other', label: 'Door', value: '7315' },
+        { kind: 'other', label: 'Door', value: 'tel:7315' },
       ]),
     );
     await expect(app.getButton('Import')).toBeVisible();
+    await setOutcome('failure');
     await leaveUntilLocked();
+    await waitForPromptCount(2);
+    await app.openTab('History');
+    await setOutcome('success');
+    await app.pressButton('Settings');
+    await app.pressButton('Change PIN');
+    await expect(getHeading(page, 'Choose a new PIN')).toBeVisible();
+    await app.pressButton('Cancel');
+    // The import dialog must wait for its own screen.
+    await expect(app.getSheet()).toHaveCount(0);
+    await app.pressButton('Back');
+    await app.openTab('Vault');
     await submitPassphrase('wrong passphrase', 'Cannot decrypt backup');
     await submitPassphrase(TEST_PASSPHRASE, 'Added: 2');
     await app.pressButton('Done');
     await app.pressButton('Back');
   });
 
-  await test.step('items can be deleted and renamed', async () => {
+  await test.step('items can be deleted and renamed, and an offer to copy ends with its screen', async () => {
     await page.getByRole('button', { name: 'Door' }).click();
+    await page.evaluate(() => {
+      window.open = () => Promise.reject(new Error('No handler for tel:'));
+    });
+    await app.pressButton('Call');
+    await expect(page.getByText(NO_APP_MESSAGE)).toBeVisible();
     await app.pressButton('Delete');
     await app.getSheet().getByRole('button', { name: 'Delete' }).click();
     await page.getByRole('button', { name: 'Wallet' }).click();
+    // A retrying assertion would pass when the snackbar times out.
+    expect(await page.getByText(NO_APP_MESSAGE).count()).toBe(0);
     await app.pressButton('Rename');
     await fillField('Name', 'Savings');
     await app.pressButton('Save');
     await app.pressButton('Reveal');
   });
 
-  await test.step('a failed prompt leaves it locked, and biometrics then set a new PIN', async () => {
+  await test.step('locking closes a dialog, a failed prompt leaves it locked, and biometrics set a new PIN', async () => {
+    await app.pressButton('Delete');
     await setOutcome('failure');
     await leaveUntilLocked();
-    await page.waitForFunction(() => window.scanwrenDev.services.authenticator.promptCount === 3);
+    await waitForPromptCount(4);
+    await expect(app.getSheet()).toHaveCount(0);
     expect(await page.content()).not.toMatch(/Savings|sausage/);
     await setOutcome('success');
     await app.pressButton('Forgot PIN?');

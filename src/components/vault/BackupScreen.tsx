@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ export function BackupScreen() {
   const { t } = useTranslation();
   const services = useServices();
   const isEmpty = useVaultStore((state) => state.session?.items.length === 0);
+  // Unlocking from another tab also mounts this screen, and its dialog would cover that tab.
+  const isFocused = useIsFocused();
   return (
     <Screen isScrollable hasTabBar header={<StackHeader title={t('vault.backup.title')} />}>
       <Notice tone="primary" message={t('vault.backup.scope')} />
@@ -47,7 +50,7 @@ export function BackupScreen() {
           />
         </RowGroup>
       </View>
-      <BackupImportDialog />
+      {isFocused && <BackupImportDialog />}
     </Screen>
   );
 }

@@ -21,9 +21,17 @@ import {
   readItemCode,
   renameItem,
 } from '@/services/vault/vaultItems';
+import { useChoiceStore } from '@/store/choiceStore';
+import { showSnackbar } from '@/store/messageStore';
 import { useVaultStore } from '@/store/vaultStore';
 
 import { VaultItemContent } from './VaultItemContent';
+
+/** The root renders these, so they would outlive a lock with an action that copies, pays or deletes the item. */
+function dismissPendingActions(): void {
+  useChoiceStore.getState().pendingChoice?.settle(null);
+  showSnackbar(null);
+}
 
 export function VaultItemScreen({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -42,6 +50,7 @@ export function VaultItemScreen({ id }: { id: string }) {
     );
   }, [database, id]);
   useEffect(loadCode, [loadCode]);
+  useEffect(() => (isFocused ? dismissPendingActions : undefined), [isFocused]);
 
   const isMissing = !item;
   useFocusEffect(
@@ -91,7 +100,7 @@ export function VaultItemScreen({ id }: { id: string }) {
           />
         </VaultItemContent>
       )}
-      {isRenaming && (
+      {isRenaming && isFocused && (
         <RenameDialog
           fieldLabel={t('vault.item.name')}
           initialName={label}

@@ -7,9 +7,9 @@ import { normalizeSearchText } from '@/domain/normalizeSearchText';
 import type { DecodedCode } from '@/domain/scan';
 import { VAULT_KINDS, type VaultItemSummary, type VaultKind } from '@/domain/vault';
 import { decryptCode, encryptLabel } from '@/security/itemCipher';
-import { confirmDestructiveAction, useChoiceStore } from '@/store/choiceStore';
+import { confirmDestructiveAction } from '@/store/choiceStore';
 import { showSnackbar, showToast } from '@/store/messageStore';
-import { requireSession, updateSessionItems, useVaultStore } from '@/store/vaultStore';
+import { requireSession, updateSessionItems } from '@/store/vaultStore';
 
 export function getKindName(kind: VaultKind): string {
   return kind === 'wifi' || kind === 'other' ? t(`scanTypes.${kind}`) : t(`sensitiveKinds.${kind}`);
@@ -48,16 +48,11 @@ export async function renameItem(
 }
 
 export async function confirmAndDeleteItem(database: SqlExecutor, id: string): Promise<void> {
-  // The dialog is not a child of the vault's screens, so locking must close it explicitly.
-  const unsubscribe = useVaultStore.subscribe(({ session }) => {
-    if (!session) useChoiceStore.getState().pendingChoice?.settle(null);
-  });
   const isConfirmed = await confirmDestructiveAction({
     title: t('vault.item.deleteTitle'),
     message: t('vault.item.deleteMessage'),
     confirmLabel: t('common.delete'),
   });
-  unsubscribe();
   if (!isConfirmed) return;
   try {
     await deleteVaultItem(database, id);

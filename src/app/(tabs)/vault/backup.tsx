@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/components/vault/BackupScreen';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen(async () => (await import('@/components/vault/BackupScreen')).BackupScreen);
