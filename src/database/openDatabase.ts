@@ -4,6 +4,8 @@ import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import type { Database, SqlExecutor } from './types';
 
+const MAX_CACHE_KIB = 65_536;
+
 /**
  * expo-sqlite's own transactions either absorb unrelated statements or open a second connection without the
  * pragmas, so all access is queued on one connection.
@@ -35,6 +37,8 @@ export async function openDatabase(connection: SqlExecutor): Promise<Database> {
   await connection.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
   );
+  // The cache grows on demand. With this limit, a search of 100,000 scans stays in memory.
+  await connection.execAsync(`PRAGMA cache_size = -${MAX_CACHE_KIB}`);
   // A kill can leave deleted secrets in the write-ahead log.
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
   const database = serializeConnection(connection);

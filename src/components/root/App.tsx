@@ -15,6 +15,9 @@ import { routeContext } from './routeContext';
 // The splash screen stays until the stored theme is known, so that the wrong theme never flashes.
 void preventAutoHideAsync();
 
+/** A constant element, because ExpoRoot mounts every route again when it re-renders. */
+const ROUTER = <ExpoRoot context={routeContext} />;
+
 interface AppProps {
   services: Services;
   onReady?(services: AppServices): void;
@@ -34,9 +37,7 @@ export function App({ services, onReady }: AppProps) {
   return (
     <ThemeProvider>
       {startup.status === 'ready' ? (
-        <ServicesContext value={startup.services}>
-          <ExpoRoot context={routeContext} />
-        </ServicesContext>
+        <ServicesContext value={startup.services}>{ROUTER}</ServicesContext>
       ) : (
         <RecoveryScreen cause={startup.status} onRetry={runStartup} />
       )}

@@ -1,11 +1,12 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
 import { useAdLifecycle } from '@/hooks/ads/useAdLifecycle';
 import { useIncomingImages } from '@/hooks/decode/useIncomingImages';
 import { useDocumentRecovery } from '@/hooks/documents/useDocumentRecovery';
+import { useEntryLinkNavigation } from '@/hooks/entryPoints/useEntryLinkNavigation';
 import { useSharedFileCleanup } from '@/hooks/export/useSharedFileCleanup';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
-import { useEffect } from 'react';
-import { useServices } from '@/contexts/ServicesContext';
-import { useEntryLinkNavigation } from '@/hooks/entryPoints/useEntryLinkNavigation';
 import { resumeBatch } from '@/services/batch/batchSession';
 import { startFeedback } from '@/services/feedback/playFeedback';
 
