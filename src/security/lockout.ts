@@ -1,7 +1,7 @@
 import type { LockoutState } from '@/domain/vault';
 
 export const MAX_PIN_ATTEMPTS = 5;
-const LOCKOUT_MS = 5 * 60_000;
+export const LOCKOUT_MS = 5 * 60_000;
 
 export const NO_LOCKOUT: LockoutState = { failedAttempts: 0, lockedUntil: null, lockedUntilRealtime: null };
 

@@ -7,11 +7,19 @@ import type { VaultItemSummary } from '@/domain/vault';
 import type { AuthenticationOutcome } from '@/platform/vault/types';
 import type { AesKey } from '@/security/cipher';
 import { decryptSummary } from '@/security/itemCipher';
-import { addFailedAttempt, advanceLockout, MAX_PIN_ATTEMPTS, NO_LOCKOUT } from '@/security/lockout';
+import {
+  addFailedAttempt,
+  advanceLockout,
+  LOCKOUT_MS,
+  MAX_PIN_ATTEMPTS,
+  NO_LOCKOUT,
+} from '@/security/lockout';
 import { verifyPin } from '@/security/vaultKeys';
 import { runWithSystemUi } from '@/services/systemUi';
+import { showSnackbar } from '@/store/messageStore';
 import { useVaultStore, type VaultSession } from '@/store/vaultStore';
 
+import { formatDelay } from './formatDelay';
 import {
   enqueueConfigTask,
   readClocks,
@@ -43,6 +51,14 @@ export function refreshLockout(services: VaultAccessServices): Promise<boolean> 
   return enqueueConfigTask(() => checkLockout(services));
 }
 
+/** Returns to the sheet or screen that waits for the vault, if there is one, and gives the reason. */
+function cancelRequestForLockout(): void {
+  const { settleSessionRequest } = useVaultStore.getState();
+  if (!settleSessionRequest) return;
+  settleSessionRequest(null);
+  showSnackbar({ message: t('vault.lockout.started', { delay: formatDelay(LOCKOUT_MS / 1000) }) });
+}
+
 /** Resolves to null when `pin` unlocked the vault, and otherwise to the remaining attempts: 0 in a lockout. */
 export function unlockWithPin(services: VaultAccessServices, pin: string): Promise<number | null> {
   return enqueueConfigTask(async () => {
@@ -54,6 +70,7 @@ export function unlockWithPin(services: VaultAccessServices, pin: string): Promi
     await writeVaultConfig(services.database, config);
     if (!(await verifyPin(keys, pin, config))) {
       useVaultStore.setState({ config });
+      if (config.lockedUntil !== null) cancelRequestForLockout();
       return MAX_PIN_ATTEMPTS - config.failedAttempts;
     }
     await writeConfigChanges(services, NO_LOCKOUT);

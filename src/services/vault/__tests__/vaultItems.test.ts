@@ -60,6 +60,15 @@ describe('storing', () => {
     expect(await readCodes(services)).toEqual([SEED]);
   });
 
+  test('a lockout ends the request and gives the reason', async () => {
+    lockVault('manual');
+    const pendingResult = storeCodesInVault(services, [SEED]);
+    for (let attempt = 0; attempt < 5; attempt++) await unlockWithPin(services, '000000');
+    expect(getState().settleSessionRequest).toBeNull();
+    expect(await pendingResult).toBe(false);
+    expect(useMessageStore.getState().snackbar.message).toBe('Too many wrong PINs. Try again in 5 minutes.');
+  });
+
   test.each(['INSERT ON vault_items', 'INSERT ON scans', 'DELETE ON scans'])(
     'a failed %s leaves the previous state and shows an error',
     async (event) => {
