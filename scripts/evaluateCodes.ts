@@ -7,7 +7,11 @@ import type { DecodedCode } from '@/domain/scan';
 import { decodeImage } from '@/services/decode/decodeImage';
 
 import { getVerdict, readCorpus, type Verdict, VERDICTS } from './codes/corpus';
-import { createNodeDecodeServices, getCpuTimeMs } from '../dev/node/createNodeDecodeServices';
+import {
+  createNodeDecodeServices,
+  createPickedPhoto,
+  getCpuTimeMs,
+} from '../dev/node/createNodeDecodeServices';
 
 const USAGE = 'Usage: npm run eval:codes -- CORPUS_DIRECTORY [--output FILE]';
 
@@ -40,7 +44,7 @@ async function evaluateCodes(): Promise<void> {
   const services = createNodeDecodeServices();
   const evaluations: Evaluation[] = [];
   for (const { file, uri, expectedCode } of readCorpus(positionals[0])) {
-    const outcome = await decodeImage(services, uri, { getTimeMs: getCpuTimeMs });
+    const outcome = await decodeImage(services, await createPickedPhoto(uri), { getTimeMs: getCpuTimeMs });
     const results = outcome.status === 'found' ? outcome.codes : [];
     const verdict = getVerdict(expectedCode, results);
     if (verdict !== 'correct' && outcome.status !== 'notFound')

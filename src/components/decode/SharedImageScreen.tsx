@@ -36,7 +36,7 @@ export function SharedImageScreen() {
   function readCode() {
     const photo = claimImage();
     if (!photo) return;
-    useIncomingImageStore.setState({ pendingUri: photo.uri });
+    useIncomingImageStore.setState({ pendingPhoto: photo });
     openScanner();
   }
 

@@ -2,9 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import type { Photo } from '@/domain/documents/types';
 import type { DecodedCode } from '@/domain/scan';
 import { decodeImage } from '@/services/decode/decodeImage';
-import { pickImageUri } from '@/services/decode/pickImageUri';
+import { pickPhoto } from '@/services/decode/pickPhoto';
 import { deleteTemporaryImage } from '@/services/decode/temporaryImages';
 import type { DecodeOutcome } from '@/services/decode/types';
 import { useIncomingImageStore } from '@/store/incomingImageStore';
@@ -49,14 +50,14 @@ export function useImageDecode(
     receiverRef.current.onCodes(codes);
   }
 
-  async function decodeTemporaryFile(uri: string) {
+  async function decodeTemporaryFile(photo: Photo) {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const onProgress = (progress: number) => setState({ status: 'decoding', progress });
     onProgress(0);
-    const outcome = await decodeImage(services, uri, { signal, onProgress });
-    await deleteTemporaryImage(services.files, uri);
+    const outcome = await decodeImage(services, photo, { signal, onProgress });
+    await deleteTemporaryImage(services.files, photo.uri);
     if (signal.aborted) return;
     if (outcome.status === 'found' && (outcome.codes.length === 1 || receiverRef.current.acceptsMultiple)) {
       deliverCodes(outcome.codes);
@@ -70,8 +71,8 @@ export function useImageDecode(
     isPickingRef.current = true;
     setState({ status: 'picking' });
     try {
-      const uri = await pickImageUri().finally(() => (isPickingRef.current = false));
-      if (uri) await decodeTemporaryFile(uri);
+      const photo = await pickPhoto().finally(() => (isPickingRef.current = false));
+      if (photo) await decodeTemporaryFile(photo);
       else dismiss();
     } catch {
       setState({ status: 'unreadable' });
@@ -79,13 +80,13 @@ export function useImageDecode(
   }
 
   const isFocused = useIsFocused();
-  const pendingUri = useIncomingImageStore((store) => store.pendingUri);
-  const decodeSharedImage = useEffectEvent((uri: string) => void decodeTemporaryFile(uri));
+  const pendingPhoto = useIncomingImageStore((store) => store.pendingPhoto);
+  const decodeSharedImage = useEffectEvent((photo: Photo) => void decodeTemporaryFile(photo));
   useEffect(() => {
-    if (!isFocused || !pendingUri) return;
-    useIncomingImageStore.setState({ pendingUri: null });
-    decodeSharedImage(pendingUri);
-  }, [isFocused, pendingUri]);
+    if (!isFocused || !pendingPhoto) return;
+    useIncomingImageStore.setState({ pendingPhoto: null });
+    decodeSharedImage(pendingPhoto);
+  }, [isFocused, pendingPhoto]);
 
   return {
     state,

@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 
 import sharp from 'sharp';
 
-import { createNodeDecodeServices } from '../../../../dev/node/createNodeDecodeServices';
+import { createNodeDecodeServices, createPickedPhoto } from '../../../../dev/node/createNodeDecodeServices';
 import { createCodeImage } from '../../../../e2e/support/createCodeImage';
 import {
   createBlankImage,
@@ -22,11 +22,14 @@ const temporaryDirectory = mkdtempSync(join(tmpdir(), 'scanwren-'));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
 /** The default clock is stopped, so that results do not depend on the speed of the machine. */
-function decodeBytes(bytes, options = {}, serviceOverrides = {}) {
+async function decodeBytes(bytes, options = {}, serviceOverrides = {}) {
   const filePath = join(temporaryDirectory, 'image');
   writeFileSync(filePath, bytes);
   const services = { ...createNodeDecodeServices(), ...serviceOverrides };
-  return decodeImage(services, pathToFileURL(filePath).href, { getTimeMs: () => 0, ...options });
+  return decodeImage(services, await createPickedPhoto(pathToFileURL(filePath).href), {
+    getTimeMs: () => 0,
+    ...options,
+  });
 }
 
 async function overrideDecoder(methods) {

@@ -1,12 +1,13 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import type { Photo } from '@/domain/documents/types';
 import { runWithSystemUi } from '@/services/systemUi';
 
-/** Returns the URI of the picker's temporary copy, which the caller deletes, or null when cancelled. */
-export async function pickImageUri(): Promise<string | null> {
+/** Returns the picker's temporary copy, which the caller deletes, or null when cancelled. */
+export async function pickPhoto(): Promise<Photo | null> {
   // At quality 1 the picker copies the file instead of compressing it again.
   const { assets } = await runWithSystemUi(() =>
     launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 }),
   );
-  return assets?.[0].uri ?? null;
+  return assets?.[0] ?? null;
 }
