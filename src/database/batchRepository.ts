@@ -1,3 +1,4 @@
+// `value` crosses the bridge as JSON, because expo-sqlite truncates a string at NUL on iOS and in the browser.
 import type { CodeFormat } from '@/domain/scan';
 
 import type { SqlExecutor } from './types';
@@ -13,17 +14,19 @@ export interface BatchItemRow {
 
 export async function insertBatchItem(database: SqlExecutor, row: BatchItemRow): Promise<void> {
   await database.runAsync(
-    'INSERT INTO batch_items (id, value, is_encrypted, format, created_at) VALUES (?, ?, ?, ?, ?)',
-    [row.id, row.value, row.isEncrypted, row.format, row.createdAt],
+    "INSERT INTO batch_items (id, value, is_encrypted, format, created_at) VALUES (?, ? ->> '$', ?, ?, ?)",
+    [row.id, JSON.stringify(row.value), row.isEncrypted, row.format, row.createdAt],
   );
 }
 
 /** Returns the newest item first. */
-export function listBatchItems(database: SqlExecutor): Promise<BatchItemRow[]> {
-  return database.getAllAsync(
-    'SELECT id, value, is_encrypted AS isEncrypted, format, created_at AS createdAt FROM batch_items ORDER BY rowid DESC',
+export async function listBatchItems(database: SqlExecutor): Promise<BatchItemRow[]> {
+  const rows = await database.getAllAsync<BatchItemRow>(
+    `SELECT id, json_quote(value) AS value, is_encrypted AS isEncrypted, format, created_at AS createdAt
+    FROM batch_items ORDER BY rowid DESC`,
     [],
   );
+  return rows.map((row) => ({ ...row, value: JSON.parse(row.value) }));
 }
 
 export async function deleteBatchItems(database: SqlExecutor, ids: string[]): Promise<void> {

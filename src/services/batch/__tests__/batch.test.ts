@@ -80,6 +80,19 @@ test('a batch resumes in order after a kill, and its flagged value is never on d
   expect(services.findFilesContaining(IMEI)).toEqual([]);
 });
 
+test('a value resumes complete although the connection truncates strings at NUL, as on iOS', async () => {
+  const truncateValue = (value) => (typeof value === 'string' ? value.split('\0')[0] : value);
+  const { runAsync, getAllAsync } = services.connection;
+  services.connection.runAsync = (sql, parameters) => runAsync(sql, parameters.map(truncateValue));
+  services.connection.getAllAsync = async (sql, parameters) =>
+    JSON.parse(JSON.stringify(await getAllAsync(sql, parameters)), (_, value) => truncateValue(value));
+  detectValues('A\0B');
+  await listRowValues('batch_items');
+  resetBatchStore();
+  await resumeBatch(services);
+  expect(listItemValues()).toEqual(['A\0B']);
+});
+
 test('a lost key costs only the flagged rows, and the user is told', async () => {
   detectValues('A', IMEI);
   await listRowValues('batch_items');
