@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/primitives/Icon';
 import { IconTile } from '@/components/primitives/IconTile';
+import { LiveText } from '@/components/primitives/LiveText';
 import { PinDots } from '@/components/primitives/PinDots';
 import { type KeypadAction, PinKeypad } from '@/components/primitives/PinKeypad';
 import { Text } from '@/components/primitives/Text';
@@ -61,15 +62,14 @@ export function PinEntry({
       <Text role="heading" variant={isCompact ? 'headline' : 'title'} align="center" style={styles.title}>
         {title}
       </Text>
-      <Text
+      <LiveText
         role={isInvalid ? 'alert' : undefined}
-        aria-live="polite"
         color={isInvalid ? 'errorText' : 'textMuted'}
         align="center"
         style={styles.message}
       >
         {isInvalid ? error : message}
-      </Text>
+      </LiveText>
       <View style={[styles.progress, !isCompact && styles.regularProgress]}>
         {countdown ? (
           <Text role="timer" variant="title" color="warningText" style={styles.countdown}>
