@@ -63,6 +63,8 @@ test('contacts and events download with their fields, and a Wi-Fi password is ma
   await expect.poll(() => readClipboard(page)).toBe('espresso-2027');
   await app.pressButton('Reveal');
   await expect(sheet).toContainText('P:espresso-2027;');
+  await app.setAppStatus('background');
+  await expect(sheet).not.toContainText('espresso-2027');
 });
 
 test('Show code draws a barcode that reads back in its own format', async ({ page, app }) => {

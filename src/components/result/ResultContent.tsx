@@ -11,6 +11,7 @@ import { Text } from '@/components/primitives/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { maskWifiPassword, PASSWORD_MASK } from '@/domain/payload/maskWifiPassword';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStatus } from '@/hooks/useAppStatus';
 import { useScreenProtection } from '@/hooks/vault/useScreenProtection';
 import { copyText } from '@/services/actions/copyText';
 import { runExternalAction } from '@/services/actions/runExternalAction';
@@ -49,7 +50,14 @@ export function ResultContent({ result, description, onClose }: ResultContentPro
   // Such a value is copied only through the Copy button, which clears the clipboard later.
   const isConfidential = hasMask || sensitiveKind !== null;
 
-  useScreenProtection(hasMask && (isRevealed || isShowingCode));
+  const isExposed = hasMask && (isRevealed || isShowingCode);
+  const isInBackground = useAppStatus() === 'background';
+  if (isExposed && isInBackground) {
+    setIsRevealed(false);
+    setIsShowingCode(false);
+  }
+  // The app switcher may take its picture before the masked value has been drawn.
+  useScreenProtection(isExposed || (hasMask && isInBackground));
   useAnnouncement(`${typeName}: ${title}`);
 
   const copyValue = () => void (isConfidential ? copySecret(services, record.value) : copyText(record.value));
