@@ -154,6 +154,8 @@ test('paging, swipe to delete, Select all, Undo and Clear history', async ({ pag
   }).toPass();
 
   await app.pressButton('Settings');
+  // A hidden list would render all of its rows.
+  await expect(page.locator('[aria-label*=" · "]')).toHaveCount(0);
   await app.pressButton('Clear history');
   await app.pressButton('Cancel');
   expect(await app.queryRows('SELECT id FROM scans')).toHaveLength(70);

@@ -22,12 +22,8 @@ const COLUMNS = [
 const RECORD_OBJECT = `json_object('id', id, 'value', value, 'format', format, 'type', type, 'category', category,
   'starred', json(iif(starred, 'true', 'false')), 'source', source, 'createdAt', created_at)`;
 
-async function selectValue<Value>(
-  database: SqlExecutor,
-  sql: string,
-  parameters: SqlValue[],
-): Promise<Value> {
-  const [row] = await database.getAllAsync<Record<string, Value>>(sql, parameters);
+async function selectJsonText(database: SqlExecutor, sql: string, parameters: SqlValue[]): Promise<string> {
+  const [row] = await database.getAllAsync<Record<string, string>>(sql, parameters);
   return Object.values(row)[0];
 }
 
@@ -52,6 +48,10 @@ export async function updateScanStarred(database: SqlExecutor, id: string, starr
   await database.runAsync('UPDATE scans SET starred = ? WHERE id = ?', [Number(starred), id]);
 }
 
+function createPageQuery(whereClause: string, limit: number): string {
+  return `SELECT * FROM scans ${whereClause} ORDER BY created_at DESC, sequence DESC LIMIT ${limit}`;
+}
+
 /** Returns at most `limit` records, newest first. */
 export async function selectScans(
   database: SqlExecutor,
@@ -59,21 +59,30 @@ export async function selectScans(
   limit: number,
 ): Promise<ScanRecord[]> {
   const { whereClause, parameters } = createWhereClause(query);
-  const sql = `SELECT json_group_array(${RECORD_OBJECT})
-    FROM (SELECT * FROM scans ${whereClause} ORDER BY created_at DESC, sequence DESC LIMIT ${limit})`;
-  return JSON.parse(await selectValue<string>(database, sql, parameters));
+  const sql = `SELECT json_group_array(${RECORD_OBJECT}) FROM (${createPageQuery(whereClause, limit)})`;
+  return JSON.parse(await selectJsonText(database, sql, parameters));
 }
 
-export function countScans(database: SqlExecutor, query: ScanQuery): Promise<number> {
+/** Returns the result of `selectScans` and both counts from one statement, so that no write falls between them. */
+export async function selectScansWithCounts(
+  database: SqlExecutor,
+  query: ScanQuery,
+  limit: number,
+): Promise<{ records: ScanRecord[]; matchCount: number; totalCount: number }> {
   const { whereClause, parameters } = createWhereClause(query);
-  return selectValue(database, `SELECT count(*) FROM scans ${whereClause}`, parameters);
+  const sql = `SELECT json_object(
+      'records', json(json_group_array(${RECORD_OBJECT})),
+      'matchCount', iif(count(*) < ${limit}, count(*), (SELECT count(*) FROM scans ${whereClause})),
+      'totalCount', (SELECT count(*) FROM scans))
+    FROM (${createPageQuery(whereClause, limit)})`;
+  return JSON.parse(await selectJsonText(database, sql, [...parameters, ...parameters]));
 }
 
 /** Returns the deleted rows in the form that `insertScanRows` takes. */
 export async function deleteScanRows(transaction: SqlExecutor, query: ScanQuery) {
   const { whereClause, parameters } = createWhereClause(query);
   const sql = `SELECT json_group_array(json_array(${COLUMNS.join()})) FROM scans ${whereClause}`;
-  const rowsJson = await selectValue<string>(transaction, sql, parameters);
+  const rowsJson = await selectJsonText(transaction, sql, parameters);
   const { changes } = await transaction.runAsync(`DELETE FROM scans ${whereClause}`, parameters);
   return { rowsJson, rowCount: changes };
 }

@@ -7,8 +7,8 @@ import { ButtonRow } from '@/components/primitives/ButtonRow';
 import { RowGroup } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { ListRow } from '@/components/primitives/ListRow';
+import { LiveText } from '@/components/primitives/LiveText';
 import { Sheet } from '@/components/primitives/Sheet';
-import { Text } from '@/components/primitives/Text';
 import { DATE_PRESETS, type DateFilter } from '@/domain/history/scanFilter';
 
 import { formatDateFilter } from './formatDateFilter';
@@ -29,9 +29,9 @@ function DateChoice({ date, onSelect }: DateChoiceProps) {
     return (
       <>
         <RangeCalendar range={range} onChange={setRange} />
-        <Text aria-live="polite" variant="label" color={range ? 'text' : 'textMuted'} align="center">
+        <LiveText variant="label" color={range ? 'text' : 'textMuted'} align="center">
           {range ? formatDateFilter(range, t) : t('history.date.hint')}
-        </Text>
+        </LiveText>
         <ButtonRow>
           <Button variant="secondary" label={t('common.back')} onPress={() => setIsCalendarShown(false)} />
           <Button

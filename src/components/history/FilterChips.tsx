@@ -1,21 +1,19 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/primitives/Chip';
-import { EMPTY_SCAN_FILTER, hasChipFilter, type ScanFilter } from '@/domain/history/scanFilter';
+import { type ChipFilter, EMPTY_CHIP_FILTER, hasChipFilter } from '@/domain/history/scanFilter';
 import { toggleElement } from '@/domain/history/scanSelection';
 import { SCAN_CATEGORIES } from '@/domain/scan';
 
 import { DateFilterSheet } from './DateFilterSheet';
 import { formatDateFilter } from './formatDateFilter';
 
-export function FilterChips({
-  filter,
-  onChange,
-}: {
-  filter: ScanFilter;
-  onChange(filter: ScanFilter): void;
-}) {
+interface FilterChipsProps extends ChipFilter {
+  onChange(changes: Partial<ChipFilter>): void;
+}
+
+export const FilterChips = memo(function FilterChips({ onChange, ...filter }: FilterChipsProps) {
   const { t } = useTranslation();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   return (
@@ -25,13 +23,13 @@ export function FilterChips({
           role="checkbox"
           label={t('history.filters.all')}
           isSelected={!hasChipFilter(filter)}
-          onPress={() => onChange({ ...EMPTY_SCAN_FILTER, query: filter.query })}
+          onPress={() => onChange(EMPTY_CHIP_FILTER)}
         />
         <Chip
           role="checkbox"
           label={t('history.filters.starred')}
           isSelected={filter.isStarredOnly}
-          onPress={() => onChange({ ...filter, isStarredOnly: !filter.isStarredOnly })}
+          onPress={() => onChange({ isStarredOnly: !filter.isStarredOnly })}
         />
         <Chip
           label={formatDateFilter(filter.date, t)}
@@ -44,7 +42,7 @@ export function FilterChips({
             role="checkbox"
             label={t(`history.categories.${category}`)}
             isSelected={filter.categories.includes(category)}
-            onPress={() => onChange({ ...filter, categories: toggleElement(filter.categories, category) })}
+            onPress={() => onChange({ categories: toggleElement(filter.categories, category) })}
           />
         ))}
       </ChipRow>
@@ -53,10 +51,10 @@ export function FilterChips({
         date={filter.date}
         onSelect={(date) => {
           setIsDateSheetOpen(false);
-          onChange({ ...filter, date });
+          onChange({ date });
         }}
         onClose={() => setIsDateSheetOpen(false)}
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AdBanner, useAdBannerHeight } from '@/components/ads/AdBanner';
 import { Button } from '@/components/primitives/Button';
@@ -11,7 +11,7 @@ import { SearchField } from '@/components/primitives/SearchField';
 import { ResultSheet } from '@/components/result/ResultSheet';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { EMPTY_SCAN_FILTER } from '@/domain/history/scanFilter';
+import { EMPTY_SCAN_FILTER, type ScanFilter } from '@/domain/history/scanFilter';
 import { countSelectedScans } from '@/domain/history/scanSelection';
 import type { ScanRecord } from '@/domain/scan';
 import { useScanListing } from '@/hooks/history/useScanListing';
@@ -19,12 +19,13 @@ import { useScanSelection } from '@/hooks/history/useScanSelection';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useSnackbarOffset } from '@/hooks/useSnackbarOffset';
 import { deleteScans } from '@/services/history/scanDeletion';
-import { loadAllScans } from '@/services/history/scanReads';
+import { createScanLoader } from '@/services/history/scanReads';
 import { useSetting } from '@/store/settingsStore';
 
 import { FilterChips } from './FilterChips';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryHeader } from './HistoryHeader';
+import { ListArea } from './ListArea';
 import { ScanExportSheet } from './ScanExportSheet';
 import { ScanList } from './ScanList';
 
@@ -40,6 +41,7 @@ export function HistoryScreen() {
   const { selection, setSelection, toggleScan } = useScanSelection(listing);
   const bannerHeight = useAdBannerHeight('history');
 
+  const { query, ...chipFilter } = filter;
   const matchCount = listing?.matchCount ?? 0;
   const selectedCount = selection && countSelectedScans(selection, matchCount);
   // Export and Delete act on the listing that is on screen, which can lag behind `filter`.
@@ -48,6 +50,10 @@ export function HistoryScreen() {
   // Undo stays clear of the banner, so that a late tap does not land on the ad.
   useSnackbarOffset(tabBarClearance + (matchCount > 0 ? bannerHeight : 0));
 
+  const updateFilter = useCallback(
+    (changes: Partial<ScanFilter>) => setFilter((currentFilter) => ({ ...currentFilter, ...changes })),
+    [],
+  );
   const openExport = () => setIsExportOpen(true);
   const deleteSelection = async () => {
     if (await deleteScans(database, visibleQuery)) setSelection(null);
@@ -91,15 +97,15 @@ export function HistoryScreen() {
           ) : (
             <SearchField
               label={t('history.search')}
-              value={filter.query}
-              onChangeText={(query) => setFilter({ ...filter, query })}
+              value={query}
+              onChangeText={(text) => updateFilter({ query: text })}
             />
           )}
-          <FilterChips filter={filter} onChange={setFilter} />
+          <FilterChips {...chipFilter} onChange={updateFilter} />
         </>
       )}
       {isIncognito && <Notice tone="primary" icon="eye-off" message={t('history.incognito')} />}
-      <View style={[styles.body, { paddingBottom: tabBarClearance }]}>
+      <ListArea style={[styles.body, { paddingBottom: tabBarClearance }]}>
         {listing && matchCount > 0 ? (
           <>
             <ScanList
@@ -119,7 +125,7 @@ export function HistoryScreen() {
             onClearFilters={() => setFilter(EMPTY_SCAN_FILTER)}
           />
         )}
-      </View>
+      </ListArea>
       <ResultSheet
         result={openRecord && { record: openRecord, origin: 'history' }}
         onClose={() => setOpenRecord(null)}
@@ -127,7 +133,7 @@ export function HistoryScreen() {
       <ScanExportSheet
         isOpen={isExportOpen}
         recordCount={selectedCount ?? matchCount}
-        loadRecords={() => loadAllScans(database, visibleQuery)}
+        loadRecords={createScanLoader(database, visibleQuery)}
         onClose={() => setIsExportOpen(false)}
       />
     </Screen>

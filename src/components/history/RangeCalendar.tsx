@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/primitives/IconButton';
+import { LiveText } from '@/components/primitives/LiveText';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
 import { getTintBackground } from '@/constants/colors';
@@ -81,9 +82,9 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps) {
           label={t('history.date.previousMonth')}
           onPress={() => addMonths(-1)}
         />
-        <Text aria-live="polite" variant="bodyStrong" align="center" style={styles.cell}>
+        <LiveText variant="bodyStrong" align="center" style={styles.cell}>
           {month.format(t('history.date.monthPattern'))}
-        </Text>
+        </LiveText>
         <IconButton
           variant="plain"
           icon="chevron-right"

@@ -10,8 +10,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { Text } from '@/components/primitives/Text';
 import { TINTS } from '@/constants/colors';
 import { useServices } from '@/contexts/ServicesContext';
-import type { ScanExportFormat } from '@/domain/history/serializeScans';
-import type { ScanRecord } from '@/domain/scan';
+import type { ScanExportFormat, ScanLoader } from '@/domain/history/serializeScans';
 import { shareScans } from '@/services/history/shareScans';
 
 const FORMAT_OPTIONS = [
@@ -22,7 +21,7 @@ const FORMAT_OPTIONS = [
 interface ScanExportSheetProps {
   isOpen: boolean;
   recordCount: number;
-  loadRecords(): Promise<ScanRecord[]>;
+  loadRecords: ScanLoader;
   onClose(): void;
 }
 

@@ -14,6 +14,10 @@ import { ScanRow, type ScanRowActions } from './ScanRow';
 
 /** By default FlashList holds the visible rows in place, which would hide a new scan above them. */
 const CONTENT_POSITION = { disabled: true };
+/** The default of phones. A browser's default renders twice as many rows outside the viewport. */
+const DRAW_DISTANCE = 250;
+/** Each batch of the first render forces a layout, and the default batch has two rows. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 
 const getItemKey = (item: HistoryListItem) => item.key;
 const getItemType = (item: HistoryListItem) => item.kind;
@@ -71,6 +75,8 @@ export const ScanList = memo(function ScanList({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={CONTENT_POSITION}

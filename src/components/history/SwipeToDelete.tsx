@@ -15,7 +15,7 @@ const FLING_PROJECTION_SECONDS = 0.05;
 const ANIMATION = { duration: DURATION_MS.fast };
 
 interface SwipeToDeleteProps {
-  /** A change returns the row to its place, for a list that recycles its rows. */
+  /** A change resets the row's offset, for a list that recycles its rows. */
   itemKey: string;
   isEnabled: boolean;
   onDelete(): Promise<boolean>;

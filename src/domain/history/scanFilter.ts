@@ -15,17 +15,21 @@ export interface DayRange {
 
 export type DateFilter = (typeof DATE_PRESETS)[number] | DayRange;
 
-export interface ScanFilter {
-  query: string;
+export interface ChipFilter {
   /** Empty means every category. */
   categories: readonly ScanCategory[];
   isStarredOnly: boolean;
   date: DateFilter;
 }
 
-export const EMPTY_SCAN_FILTER: ScanFilter = { query: '', categories: [], isStarredOnly: false, date: 'any' };
+export interface ScanFilter extends ChipFilter {
+  query: string;
+}
 
-export function hasChipFilter({ categories, isStarredOnly, date }: ScanFilter): boolean {
+export const EMPTY_CHIP_FILTER: ChipFilter = { categories: [], isStarredOnly: false, date: 'any' };
+export const EMPTY_SCAN_FILTER: ScanFilter = { ...EMPTY_CHIP_FILTER, query: '' };
+
+export function hasChipFilter({ categories, isStarredOnly, date }: ChipFilter): boolean {
   return categories.length > 0 || isStarredOnly || date !== 'any';
 }
 

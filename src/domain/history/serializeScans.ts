@@ -4,7 +4,9 @@ import type { ScanRecord } from '@/domain/scan';
 
 export type ScanExportFormat = 'csv' | 'json';
 
-const CHUNK_RECORD_COUNT = 2000;
+/** Resolves to the last chunk of records, after passing any earlier chunks to `onChunk`. */
+export type ScanLoader = (onChunk: (records: ScanRecord[]) => void) => Promise<ScanRecord[]>;
+
 const CSV_COLUMNS: (keyof ScanRecord)[] = ['id', 'value', 'format', 'type', 'starred', 'createdAt'];
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -56,27 +58,16 @@ const SYNTAX_BY_FORMAT = {
   },
 };
 
-function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
-/** Returns the file as UTF-8. Yields to the event loop between chunks, so that a large export blocks no input. */
-export async function serializeScans(records: ScanRecord[], format: ScanExportFormat): Promise<Uint8Array> {
+/** Returns the file's parts as UTF-8. Each chunk is encoded as it arrives, so its records are not retained. */
+export async function serializeScans(loadRecords: ScanLoader, format: ScanExportFormat) {
   const { prefix, separator, suffix, stringifyChunk } = SYNTAX_BY_FORMAT[format];
   const encoder = new TextEncoder();
-  const parts = [encoder.encode(prefix)];
-  for (let startIndex = 0; startIndex < records.length; startIndex += CHUNK_RECORD_COUNT) {
-    if (startIndex > 0) {
-      parts.push(encoder.encode(separator));
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-    parts.push(encoder.encode(stringifyChunk(records.slice(startIndex, startIndex + CHUNK_RECORD_COUNT))));
-  }
-  return concatenateBytes([...parts, encoder.encode(suffix)]);
+  const parts: Uint8Array<ArrayBuffer>[] = [];
+  const encodeChunk = (records: ScanRecord[]) => {
+    if (records.length === 0) return;
+    if (parts.length > 0) parts.push(encoder.encode(separator));
+    parts.push(encoder.encode(stringifyChunk(records)));
+  };
+  encodeChunk(await loadRecords(encodeChunk));
+  return [encoder.encode(prefix), ...parts, encoder.encode(suffix)];
 }

@@ -18,16 +18,16 @@ export function useScanListing(filter: ScanFilter) {
   const [enqueueTask] = useState(createTaskQueue);
   const [listing, setListing] = useState<ScanListing | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const getLoadedCount = useEffectEvent(() => (listing?.filter === filter ? listing.records.length : 0));
+  const getListing = useEffectEvent(() => listing);
 
   useEffect(() => {
     if (revision === null) return;
-    const loadedCount = getLoadedCount();
+    const previousListing = getListing();
     let isCurrent = true;
     // Queueing lets fast typing skip the queries that are outdated before they start.
     enqueueTask(async () => {
       if (!isCurrent) return;
-      const loadedListing = await loadScanListing(database, filter, loadedCount);
+      const loadedListing = await loadScanListing(database, filter, previousListing);
       if (!isCurrent) return;
       setListing(loadedListing);
       setHasFailed(false);

@@ -7,11 +7,6 @@ import { purgeDeletedRows } from '@/database/vaultPlaintextRemoval';
 import { showSnackbar, showToast } from '@/store/messageStore';
 import { incrementScanRevision } from '@/store/scanRevisionStore';
 
-/** The write-ahead log still holds the deleted values. If truncating it fails, the next deletion retries. */
-function eraseDeletedValues(database: Database): Promise<void> {
-  return purgeDeletedRows(database).catch(() => undefined);
-}
-
 async function restoreScans(database: Database, rowsJson: string): Promise<void> {
   try {
     await insertScanRows(database, rowsJson);
@@ -36,7 +31,7 @@ export async function deleteScans(database: Database, query: ScanQuery): Promise
     showSnackbar({
       message: t('history.deleted', { count: rowCount }),
       action: { label: t('common.undo'), onPress: () => restoreScans(database, rowsJson) },
-      onExpire: () => eraseDeletedValues(database),
+      onExpire: () => purgeDeletedRows(database),
     });
     return true;
   } catch {
@@ -51,7 +46,9 @@ export async function clearHistory(database: Database): Promise<void> {
   } catch {
     return showSnackbar({ message: t('history.deleteFailed') });
   }
+  // A pending Undo still holds deleted rows.
+  showSnackbar(null);
   incrementScanRevision();
-  await eraseDeletedValues(database);
+  await purgeDeletedRows(database);
   showToast(t('history.clear.done'));
 }

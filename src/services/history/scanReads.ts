@@ -1,12 +1,13 @@
 import type { ScanQuery } from '@/database/scanConditions';
-import { countScans, selectScans } from '@/database/scanRepository';
+import { selectScans, selectScansWithCounts } from '@/database/scanRepository';
 import type { Database } from '@/database/types';
-import { EMPTY_SCAN_FILTER, type ScanFilter } from '@/domain/history/scanFilter';
+import type { ScanFilter } from '@/domain/history/scanFilter';
+import type { ScanLoader } from '@/domain/history/serializeScans';
 import type { ScanRecord } from '@/domain/scan';
 
 const PAGE_SIZE = 60;
-/** Bounds the JSON text that one statement returns. */
-const EXPORT_CHUNK_SIZE = 2500;
+/** Bounds the JSON text that one statement returns, and the time for which an export blocks input. */
+const EXPORT_CHUNK_SIZE = 1000;
 
 /** The loaded part of the scans that match `filter`. */
 export interface ScanListing {
@@ -16,20 +17,24 @@ export interface ScanListing {
   totalCount: number;
 }
 
-function countAllScans(database: Database): Promise<number> {
-  return countScans(database, { filter: EMPTY_SCAN_FILTER });
+/** Keeps the identity of unchanged records, so that their rows do not render again. Only `starred` can change. */
+function reuseRecords(records: ScanRecord[], previousRecords: ScanRecord[] = []): ScanRecord[] {
+  const previousRecordsById = new Map(previousRecords.map((record) => [record.id, record]));
+  return records.map((record) => {
+    const previousRecord = previousRecordsById.get(record.id);
+    return previousRecord?.starred === record.starred ? previousRecord : record;
+  });
 }
 
-/** Loads the first page, or `minRecordCount` records if that is more. */
+/** Loads the first page, or as many records as `previousListing` has if its filter is the same. */
 export async function loadScanListing(
   database: Database,
   filter: ScanFilter,
-  minRecordCount = 0,
+  previousListing?: ScanListing | null,
 ): Promise<ScanListing> {
-  const limit = Math.max(PAGE_SIZE, minRecordCount);
-  const records = await selectScans(database, { filter }, limit);
-  const matchCount = records.length < limit ? records.length : await countScans(database, { filter });
-  return { filter, records, matchCount, totalCount: await countAllScans(database) };
+  const limit = Math.max(PAGE_SIZE, previousListing?.filter === filter ? previousListing.records.length : 0);
+  const { records, ...counts } = await selectScansWithCounts(database, { filter }, limit);
+  return { filter, records: reuseRecords(records, previousListing?.records), ...counts };
 }
 
 export async function appendNextPage(database: Database, listing: ScanListing): Promise<ScanListing> {
@@ -38,18 +43,15 @@ export async function appendNextPage(database: Database, listing: ScanListing): 
   return page.length > 0 ? { ...listing, records: [...records, ...page] } : listing;
 }
 
-/** Loads every match of `query`, newest first. The transaction keeps writes from falling between chunks. */
-export function loadAllScans(database: Database, query: ScanQuery): Promise<ScanRecord[]> {
-  return database.runTransaction(async (transaction) => {
-    const records: ScanRecord[] = [];
-    for (;;) {
-      const chunk = await selectScans(
-        transaction,
-        { ...query, afterId: records.at(-1)?.id },
-        EXPORT_CHUNK_SIZE,
-      );
-      records.push(...chunk);
-      if (chunk.length < EXPORT_CHUNK_SIZE) return records;
-    }
-  });
+/** The loader reads every match of `query`, newest first. Its transaction keeps writes from falling between chunks. */
+export function createScanLoader(database: Database, query: ScanQuery): ScanLoader {
+  return (onChunk) =>
+    database.runTransaction(async (transaction) => {
+      let chunk = await selectScans(transaction, query, EXPORT_CHUNK_SIZE);
+      while (chunk.length === EXPORT_CHUNK_SIZE) {
+        onChunk(chunk);
+        chunk = await selectScans(transaction, { ...query, afterId: chunk.at(-1)?.id }, EXPORT_CHUNK_SIZE);
+      }
+      return chunk;
+    });
 }

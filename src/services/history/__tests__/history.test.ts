@@ -9,9 +9,11 @@ import { showSnackbar, useMessageStore } from '@/store/messageStore';
 import { createTestStorage } from '../../../../dev/node/createTestStorage';
 import { createSampleScan, createSampleScans } from '../../../../dev/sampleData/createSampleScans';
 import { clearHistory, deleteScans } from '../scanDeletion';
-import { appendNextPage, loadAllScans, loadScanListing } from '../scanReads';
+import { appendNextPage, createScanLoader, loadScanListing } from '../scanReads';
 import { saveScans, setScanStarred } from '../scanWrites';
+import { shareScans } from '../shareScans';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('i18next', () => ({ t: (key) => key }));
 
 let storage;
@@ -26,7 +28,13 @@ async function addScans(...entries) {
 }
 
 const createQuery = (filter, selection) => ({ filter: { ...EMPTY_SCAN_FILTER, ...filter }, selection });
-const listRecords = (filter) => loadAllScans(database, createQuery(filter));
+
+async function listRecords(filter) {
+  const chunks = [];
+  const lastChunk = await createScanLoader(database, createQuery(filter))((chunk) => chunks.push(chunk));
+  return [...chunks, lastChunk].flat();
+}
+
 const listValues = async (filter) => (await listRecords(filter)).map(({ value }) => value).reverse();
 const getSnackbar = () => useMessageStore.getState().snackbar;
 const failStatements = (event, condition = 'true') =>
@@ -120,6 +128,52 @@ describe('storage', () => {
     expect(await listValues()).toEqual(expectedValues);
   });
 
+  it('counts the rows that it lists, although a deletion is queued', async () => {
+    await addScans('crate', ...Array.from({ length: 70 }, (_, index) => `box ${index}`));
+    const query = createQuery({ query: 'box' });
+    const [listing] = await Promise.all([
+      loadScanListing(database, query.filter),
+      deleteScans(database, query),
+    ]);
+    expect(listing).toMatchObject({ records: { length: 60 }, matchCount: 70, totalCount: 71 });
+    expect(await loadScanListing(database, query.filter)).toMatchObject({
+      records: [],
+      matchCount: 0,
+      totalCount: 1,
+    });
+  });
+
+  it('reloads every loaded page and keeps the identity of unchanged records', async () => {
+    await saveScans(database, createSampleScans(130, randomUUID));
+    const listing = await appendNextPage(database, await loadScanListing(database, EMPTY_SCAN_FILTER));
+    const { id, starred } = listing.records[0];
+    await setScanStarred(database, id, !starred);
+    const { records } = await loadScanListing(database, EMPTY_SCAN_FILTER, listing);
+    expect(records).toHaveLength(120);
+    expect(records.filter((record) => !listing.records.includes(record))).toMatchObject([
+      { id, starred: !starred },
+    ]);
+  });
+
+  it('stops reading when an export is cancelled', async () => {
+    await saveScans(database, createSampleScans(2100, randomUUID));
+    const controller = new AbortController();
+    const services = { files: storage.files, openShareSheet: jest.fn() };
+    let chunkCount = 0;
+    const loadRecords = (onChunk) =>
+      createScanLoader(
+        database,
+        createQuery(),
+      )((records) => {
+        chunkCount += 1;
+        controller.abort();
+        onChunk(records);
+      });
+    expect(await shareScans(services, loadRecords, 'csv', { signal: controller.signal })).toBe(false);
+    expect([chunkCount, getSnackbar()]).toEqual([1, null]);
+    expect(services.openShareSheet).not.toHaveBeenCalled();
+  });
+
   it('keeps arbitrary values through a save, a deletion and Undo', async () => {
     const value = fc.oneof(
       fc.string({ unit: 'binary' }),
@@ -166,6 +220,13 @@ describe('deletion', () => {
     await clearHistory(database);
     expect(getSnackbar().message).toBe('history.deleteFailed');
     expect(await listValues()).toEqual(['first', 'second']);
+  });
+
+  it('discards a pending Undo on Clear history', async () => {
+    await addScans('first', 'second');
+    await deleteScans(database, createQuery({ query: 'first' }));
+    await clearHistory(database);
+    expect(getSnackbar()).toBeNull();
   });
 
   it('offers Retry when Undo fails', async () => {
