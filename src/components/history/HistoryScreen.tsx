@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AdBanner, useAdBannerHeight } from '@/components/ads/AdBanner';
 import { Button } from '@/components/primitives/Button';
@@ -25,7 +25,6 @@ import { useSetting } from '@/store/settingsStore';
 import { FilterChips } from './FilterChips';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryHeader } from './HistoryHeader';
-import { ListArea } from './ListArea';
 import { ScanExportSheet } from './ScanExportSheet';
 import { ScanList } from './ScanList';
 
@@ -105,7 +104,7 @@ export function HistoryScreen() {
         </>
       )}
       {isIncognito && <Notice tone="primary" icon="eye-off" message={t('history.incognito')} />}
-      <ListArea style={[styles.body, { paddingBottom: tabBarClearance }]}>
+      <View style={[styles.body, { paddingBottom: tabBarClearance }]}>
         {listing && matchCount > 0 ? (
           <>
             <ScanList
@@ -125,7 +124,7 @@ export function HistoryScreen() {
             onClearFilters={() => setFilter(EMPTY_SCAN_FILTER)}
           />
         )}
-      </ListArea>
+      </View>
       <ResultSheet
         result={openRecord && { record: openRecord, origin: 'history' }}
         onClose={() => setOpenRecord(null)}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,13 +26,9 @@ const renderRow = ({ item }: { item: VaultItemSummary }) => <VaultItemRow item={
 export function VaultListScreen() {
   const { t } = useTranslation();
   const { tabBarClearance } = useScreenLayout();
-  const isFocused = useIsFocused();
-  const sessionItems = useVaultStore((state) => state.session?.items);
-  const [items, setItems] = useState<VaultItemSummary[]>();
+  const items = useVaultStore((state) => state.session?.items);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  // A hidden list measures its rows at zero height and renders all of them, so it is updated only in focus.
-  if (isFocused && items !== sessionItems) setItems(sessionItems);
   if (!items) return <Screen />;
 
   const matchingItems = searchItems(items, deferredQuery);
