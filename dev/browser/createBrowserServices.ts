@@ -17,12 +17,15 @@ import { waitForStorageLock } from './waitForStorageLock';
 import { installDevanagariFallback } from './installDevanagariFallback';
 
 export async function createBrowserServices(): Promise<Omit<Services, keyof AdServices>> {
+  await waitForStorageLock();
+  // SQLite's worker starts while the app's modules are still being evaluated.
+  const pendingConnection = openSqliteConnection();
   installBarcodeDetector();
   installDevanagariFallback();
-  const [devices] = await Promise.all([navigator.mediaDevices.enumerateDevices(), waitForStorageLock()]);
+  const devices = await navigator.mediaDevices.enumerateDevices();
   if (!devices.some(({ kind }) => kind === 'videoinput')) installSampleCamera();
   return {
-    openConnection: openSqliteConnection,
+    openConnection: () => pendingConnection.catch(openSqliteConnection),
     appState: systemAppState,
     files: browserFileStore,
     ...createBrowserActionServices(),

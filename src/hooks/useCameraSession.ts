@@ -1,22 +1,11 @@
-import { Camera } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
-import { runWithSystemUi } from '@/services/systemUi';
+import { checkCameraPermission, hasPreloadedGrant } from '@/services/cameraPermission';
 
 import { useAppStatus } from './useAppStatus';
 
 export type CameraProblem = 'denied' | 'failed';
-
-let initialRequest: Promise<{ granted: boolean }> | undefined;
-
-/** Prompts only while the user has never answered, and at most once per launch. */
-async function checkCameraPermission(): Promise<boolean> {
-  const permission = await Camera.getCameraPermissionsAsync();
-  if (permission.status !== 'undetermined') return permission.granted;
-  initialRequest ??= runWithSystemUi(Camera.requestCameraPermissionsAsync);
-  return (await initialRequest).granted;
-}
 
 /** Permission, failure and flashlight state of a camera screen. Mount the camera only while `isRunning`. */
 export function useCameraSession() {
@@ -26,7 +15,7 @@ export function useCameraSession() {
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   // The check resolves after the previous screen's camera has unmounted; on Android that unbinds all cameras.
-  const [isChecked, setIsChecked] = useState(false);
+  const [isChecked, setIsChecked] = useState(() => isVisible && hasPreloadedGrant());
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {

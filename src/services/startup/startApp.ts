@@ -3,6 +3,7 @@ import { openDatabase } from '@/database/openDatabase';
 import { readSettings } from '@/database/settingsRepository';
 import type { Database } from '@/database/types';
 import type { AppServices, Services } from '@/platform/services';
+import { preloadCameraPermission } from '@/services/cameraPermission';
 import { applyLanguage } from '@/services/settings/applyLanguage';
 import { useSettingsStore } from '@/store/settingsStore';
 
@@ -31,6 +32,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
   const pendingResult = openStorage(services);
   await Promise.allSettled([
     loadFonts(),
+    preloadCameraPermission(),
     pendingResult.then(() => applyLanguage(useSettingsStore.getState().language)),
   ]);
   return pendingResult;
