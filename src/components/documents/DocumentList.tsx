@@ -71,7 +71,7 @@ export function DocumentList({ summaries }: { summaries: DocumentSummary[] }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   list: { flex: 1, marginTop: SPACING.md },
-  bannerSlot: { gap: BUTTON_CLEARANCE },
+  bannerSlot: { gap: BUTTON_CLEARANCE, paddingTop: SPACING.xs },
   floatingButton: {
     position: 'absolute',
     right: 0,
