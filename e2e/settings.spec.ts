@@ -35,3 +35,21 @@ test('a database from a newer version gets an explanation', async ({ page, app }
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Update Scanwren' })).toBeVisible();
 });
+
+test('a render error gets a recovery screen, and Retry restores the app', async ({ page, app }) => {
+  app.expectedConsoleMessages.push(/injected render error/);
+  await app.open('/settings');
+  await page.evaluate(() => {
+    const { appState } = window.scanwrenDev;
+    const { getStatus } = appState;
+    window.removeFault = () => Object.assign(appState, { getStatus });
+    appState.getStatus = () => {
+      throw new Error('injected render error');
+    };
+  });
+  await app.pressButton('Back');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await page.evaluate(() => void window.removeFault());
+  await app.pressButton('Retry');
+  await expect(await app.scanCode('recovered')).toContainText('recovered');
+});

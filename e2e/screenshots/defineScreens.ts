@@ -6,6 +6,7 @@ import en from '../../src/i18n/locales/en';
 import hi from '../../src/i18n/locales/hi';
 import zh from '../../src/i18n/locales/zh';
 import { expect, test } from '../support/fixtures';
+import { installTextScale } from './installTextScale';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
@@ -14,6 +15,7 @@ const VARIANTS = {
   dark: { strings: en, options: { colorScheme: 'dark' } },
   tablet: { strings: en, options: { viewport: { width: 768, height: 1024 } } },
   german: { strings: de, options: { locale: 'de-AT', viewport: SMALL_PHONE } },
+  largeText: { strings: de, options: { locale: 'de-AT', viewport: SMALL_PHONE }, textScale: 1.3 },
   hindi: { strings: hi, options: { locale: 'hi-IN', viewport: SMALL_PHONE } },
   chinese: { strings: zh, options: { locale: 'zh-CN', viewport: SMALL_PHONE, colorScheme: 'dark' } },
 };
@@ -23,7 +25,7 @@ const VARIANTS = {
  * the light and dark variants, fails on serious accessibility violations. Its `t` translates into the variant's language.
  */
 export function defineScreens(title, visitScreens) {
-  for (const [variant, { strings, options }] of Object.entries(VARIANTS)) {
+  for (const [variant, { strings, options, textScale }] of Object.entries(VARIANTS)) {
     test.describe(`@${variant}`, () => {
       test.use(options);
       test(title, async ({ page, app, locale }) => {
@@ -33,6 +35,7 @@ export function defineScreens(title, visitScreens) {
           fallbackLng: 'en',
           interpolation: { escapeValue: false },
         });
+        if (textScale) await page.addInitScript(installTextScale, textScale);
         const captureScreen = async (name) => {
           // Sheets animate from JavaScript, which Playwright cannot fast-forward.
           await page.waitForTimeout(500);

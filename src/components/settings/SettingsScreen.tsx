@@ -11,14 +11,14 @@ import { Screen } from '@/components/primitives/Screen';
 import { SectionLabel } from '@/components/primitives/SectionLabel';
 import { VaultSettingsSection } from '@/components/vault/VaultSettingsSection';
 import { TINTS } from '@/constants/colors';
+import { useServices } from '@/contexts/ServicesContext';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useSnackbarOffset } from '@/hooks/useSnackbarOffset';
+import { authorizeWeakening } from '@/services/vault/vaultSettings';
 
 import { AppearanceSection } from './AppearanceSection';
 import { FeedbackSection } from './FeedbackSection';
 import { SettingSwitchRow } from './SettingSwitchRow';
-import { useServices } from '@/contexts/ServicesContext';
-import { authorizeWeakening } from '@/services/vault/vaultSettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

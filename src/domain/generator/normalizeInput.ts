@@ -5,7 +5,7 @@ const LOCAL_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
 const ZERO_CODE_POINTS = [0x966, 0x6f0, 0x660];
 
 /** Removes surrounding spaces and the invisible characters that other apps copy with a value. */
-export function cleanPastedValue(text: string): string {
+function cleanPastedValue(text: string): string {
   return removeBidiControls(text)
     .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
     .trim();
