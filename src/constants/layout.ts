@@ -11,6 +11,7 @@ export const SHADOWS = {
 
 export const MIN_TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 720;
+export const NARROW_SCREEN_WIDTH = 375;
 export const WIDE_SCREEN_WIDTH = 600;
 export const TAB_BAR_HEIGHT = 68;
 export const PRESSED_OPACITY = 0.7;

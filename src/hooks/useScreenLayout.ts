@@ -1,6 +1,12 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT, WIDE_SCREEN_WIDTH } from '@/constants/layout';
+import {
+  MAX_CONTENT_WIDTH,
+  NARROW_SCREEN_WIDTH,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  WIDE_SCREEN_WIDTH,
+} from '@/constants/layout';
 import { useRootSizeStore } from '@/store/rootSizeStore';
 
 export function useScreenLayout() {
@@ -14,6 +20,7 @@ export function useScreenLayout() {
     width,
     height,
     insets,
+    isNarrow: width < NARROW_SCREEN_WIDTH,
     /** Horizontal padding that also centres content on wide screens. */
     horizontalPadding: Math.max(minPadding, (width - MAX_CONTENT_WIDTH) / 2),
     /** Bottom padding of a screen or sheet that has no tab bar. */

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/primitives/Text';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 export function Header({
   title,
@@ -9,13 +10,14 @@ export function Header({
   leading,
   children,
 }: PropsWithChildren<{ title: string; subtitle?: string; leading?: ReactNode }>) {
+  const { isNarrow } = useScreenLayout();
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={leading ? 'headline' : 'title'}
+          variant={leading || isNarrow ? 'headline' : 'title'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
         >

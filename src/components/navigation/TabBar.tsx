@@ -10,7 +10,6 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 const MAX_BAR_WIDTH = 480;
-const MIN_EQUAL_TABS_WIDTH = 375;
 
 export const TAB_ICONS = {
   scan: 'material:line-scan',
@@ -23,9 +22,9 @@ export const TAB_ICONS = {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, tabBarMargin } = useScreenLayout();
+  const { width, isNarrow, tabBarMargin } = useScreenLayout();
   // On a narrow phone, tabs with short labels give room to those with long ones.
-  const minTabWidth = width < MIN_EQUAL_TABS_WIDTH ? MIN_TOUCH_TARGET : '19%';
+  const minTabWidth = isNarrow ? MIN_TOUCH_TARGET : '19%';
   return (
     <View
       role="tablist"

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -14,13 +16,15 @@ export interface MenuRowProps extends Omit<ListRowProps, 'leading'> {
 
 /** A settings or menu row with a small tinted icon tile. */
 export function MenuRow({ icon, tint, value, hasChevron, trailing, ...rowProps }: MenuRowProps) {
+  const isValueBelow = useScreenLayout().isNarrow && !rowProps.subtitle;
   return (
     <ListRow
       {...rowProps}
+      {...(isValueBelow && { subtitle: value })}
       leading={<IconTile icon={icon} tint={tint} size={36} />}
       trailing={
         <>
-          {!!value && (
+          {!!value && !isValueBelow && (
             <Text variant="bodySmall" color="textMuted" align="right" style={styles.value}>
               {value}
             </Text>

@@ -59,6 +59,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,
