@@ -22,6 +22,7 @@ test('each type opens its matching URL', async ({ page, app }) => {
     ],
   ]) {
     await expect(await app.scanCode(value)).toContainText(expectedText);
+    await expect(page.getByText('Not saved'), 'the message about the closed UPI code').toHaveCount(0);
     await app.pressButton(buttonName);
     await expect.poll(() => takeCalls('openedUrls')).toEqual([expectedUrl]);
     await app.closeSheet();

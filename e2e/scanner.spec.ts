@@ -116,3 +116,15 @@ test('without a webcam the sample camera shows a link, and the next code after a
   await expect(app.getButton('Join Wi-Fi')).toBeVisible();
   expect([...origins]).toEqual([baseURL]);
 });
+
+test('after a failed write the user is told, and the action still works', async ({ page, app }) => {
+  const takeCalls = await recordBrowserCalls(page);
+  await app.open();
+  await app.queryRows(
+    "CREATE TRIGGER fault BEFORE INSERT ON scans BEGIN SELECT RAISE(FAIL, 'disk full'); END",
+  );
+  await app.scanCode('https://example.org');
+  await expect(page.getByText('Couldn’t save this scan to History.')).toBeVisible();
+  await app.pressButton('Open URL');
+  expect(await takeCalls('openedUrls')).toEqual(['https://example.org']);
+});

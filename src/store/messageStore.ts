@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { useOverlayStore } from './overlayStore';
+
 export interface SnackbarMessage {
   message: string;
   action?: { label: string; onPress(): void };
@@ -10,6 +12,8 @@ export interface SnackbarMessage {
 interface MessageState {
   toast: { message: string } | null;
   snackbar: SnackbarMessage | null;
+  /** The sheets and dialogs that were open when `snackbar` was shown. */
+  snackbarOverlayIds: string[];
   /** Distance from the bottom of the window that the focused screen keeps clear of snackbars. */
   snackbarOffset: number | null;
 }
@@ -17,6 +21,7 @@ interface MessageState {
 export const useMessageStore = create<MessageState>(() => ({
   toast: null,
   snackbar: null,
+  snackbarOverlayIds: [],
   snackbarOffset: null,
 }));
 
@@ -32,7 +37,7 @@ export function hideToast(): void {
 /** Shows an error or a message with an action, in place of the current one. Null only hides the current one. */
 export function showSnackbar(snackbar: SnackbarMessage | null): void {
   const previousSnackbar = useMessageStore.getState().snackbar;
-  useMessageStore.setState({ snackbar });
+  useMessageStore.setState({ snackbar, snackbarOverlayIds: useOverlayStore.getState().overlayIds });
   previousSnackbar?.onExpire?.();
 }
 

@@ -7,7 +7,7 @@ import { Toast } from '@/components/primitives/Toast';
 import { DURATION_MS, SPACING } from '@/constants/layout';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { hideToast, runSnackbarAction, showSnackbar, useMessageStore } from '@/store/messageStore';
-import { useHasOverlay } from '@/store/overlayStore';
+import { useOverlayStore } from '@/store/overlayStore';
 
 const TOAST_DURATION_MS = 2000;
 const SNACKBAR_DURATION_MS = 7000;
@@ -30,15 +30,17 @@ function useTimedMessage(
 }
 
 export function MessageHost() {
-  const { toast, snackbar, snackbarOffset } = useMessageStore();
-  const hasOverlay = useHasOverlay();
+  const { toast, snackbar: pendingSnackbar, snackbarOverlayIds, snackbarOffset } = useMessageStore();
+  const topOverlayId = useOverlayStore(({ overlayIds }) => overlayIds.at(-1));
+  // A snackbar waits behind a sheet that opened after it, which it would otherwise seem to describe.
+  const snackbar = !topOverlayId || snackbarOverlayIds.includes(topOverlayId) ? pendingSnackbar : null;
   const { insets, horizontalPadding, tabBarClearance } = useScreenLayout();
   useTimedMessage(toast, TOAST_DURATION_MS, hideToast);
   useTimedMessage(snackbar, SNACKBAR_DURATION_MS, hideSnackbar);
 
   const margins = { left: horizontalPadding, right: horizontalPadding };
   // A sheet has its buttons at the bottom, so the snackbar moves to the top while one is open.
-  const snackbarPosition = hasOverlay
+  const snackbarPosition = topOverlayId
     ? { top: insets.top + SPACING.md }
     : { bottom: snackbarOffset ?? tabBarClearance };
   return (
