@@ -44,7 +44,8 @@ const IMPURE_IMPORTS = {
   message: 'domain/ is pure TypeScript and imports only domain/ and constants/.',
 };
 
-const TEXT_ATTRIBUTE = 'JSXAttribute[name.name=/(label|title|message|placeholder|hint)$/i]';
+const TEXT_ATTRIBUTE =
+  'JSXAttribute[name.name=/(label|title|message|placeholder|^hint|accessibilityHint)$/i]';
 const WORD_LITERAL = 'Literal[value=/[a-z]/i][value=type(string)]';
 const LITERAL_TEXT_SELECTOR = [
   'JSXText[value=/[a-z]/i]',
