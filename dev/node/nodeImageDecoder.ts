@@ -20,7 +20,7 @@ function openImage(uri: string) {
 /** The browser preview's decoder, with sharp in place of the browser's image codecs. */
 export const nodeImageDecoder: ImageDecoder = {
   getImageSize: async (uri) => (await openImage(uri).metadata()).autoOrient,
-  async decodeFile(uri) {
+  async decodeFile({ uri }) {
     const image = openImage(uri);
     const size = getFirstPassSize((await image.metadata()).autoOrient);
     const data = await image

@@ -18,7 +18,7 @@ export const browserImageDecoder: ImageDecoder = {
       image.onerror = () => reject(new Error(`The file at ${uri} is not a supported image`));
       image.src = uri;
     }),
-  async decodeFile(uri) {
+  async decodeFile({ uri }) {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
     const { width, height } = getFirstPassSize(bitmap);
     const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });

@@ -21,6 +21,7 @@ export function createBrowserSharedImages(): SharedImageSource {
   });
 
   return {
+    hasImage: () => pendingFile !== undefined,
     async takeImage() {
       const file = pendingFile;
       pendingFile = undefined;

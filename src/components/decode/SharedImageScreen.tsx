@@ -74,6 +74,8 @@ export function SharedImageScreen() {
               contentFit="contain"
               // The image may show a secret, so no copy of it goes into the disk cache.
               cachePolicy="none"
+              // Otherwise iOS decodes every pixel before it reduces the image.
+              enforceEarlyResizing
               accessibilityLabel={t('decode.shared.title')}
               style={styles.image}
             />

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Photo } from '@/domain/documents/types';
 import type { DecodedCode } from '@/domain/scan';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { decodeImage } from '@/services/decode/decodeImage';
 import { pickPhoto } from '@/services/decode/pickPhoto';
 import { deleteTemporaryImage } from '@/services/decode/temporaryImages';
@@ -32,10 +33,6 @@ export function useImageDecode(
   const [state, setState] = useState<ImageDecodeState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(null);
   const isPickingRef = useRef(false);
-  const receiverRef = useRef({ onCodes, acceptsMultiple });
-  useEffect(() => {
-    receiverRef.current = { onCodes, acceptsMultiple };
-  });
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function dismiss() {
@@ -47,8 +44,16 @@ export function useImageDecode(
     // A second tap on a row of the list arrives after the first has aborted the controller.
     if (controllerRef.current?.signal.aborted) return;
     dismiss();
-    receiverRef.current.onCodes(codes);
+    onCodes(codes);
   }
+
+  const handleOutcome = useStableCallback((outcome: DecodeOutcome) => {
+    if (outcome.status === 'found' && (outcome.codes.length === 1 || acceptsMultiple)) {
+      deliverCodes(outcome.codes);
+    } else {
+      setState(outcome);
+    }
+  });
 
   async function decodeTemporaryFile(photo: Photo) {
     controllerRef.current?.abort();
@@ -58,17 +63,14 @@ export function useImageDecode(
     onProgress(0);
     const outcome = await decodeImage(services, photo, { signal, onProgress });
     await deleteTemporaryImage(services.files, photo.uri);
-    if (signal.aborted) return;
-    if (outcome.status === 'found' && (outcome.codes.length === 1 || receiverRef.current.acceptsMultiple)) {
-      deliverCodes(outcome.codes);
-    } else {
-      setState(outcome);
-    }
+    if (!signal.aborted) handleOutcome(outcome);
   }
 
   async function pickImage() {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
+    // The gallery button is still pressable during a decode, until the progress sheet covers it.
+    controllerRef.current?.abort();
     setState({ status: 'picking' });
     try {
       const photo = await pickPhoto().finally(() => (isPickingRef.current = false));

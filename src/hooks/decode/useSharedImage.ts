@@ -17,19 +17,23 @@ export function useSharedImage(): { image: Photo | null | undefined; claimImage(
 
   useEffect(() => {
     const enqueueTask = createTaskQueue();
-    const replaceImage = (getImage: () => Promise<Photo | null>) =>
-      void enqueueTask(async () => {
-        const nextImage = await getImage();
-        if (ownedImageRef.current) void deleteTemporaryImage(services.files, ownedImageRef.current.uri);
-        ownedImageRef.current = nextImage;
-        setImage(nextImage);
-      });
-    const receiveImage = () => replaceImage(() => receiveSharedImage(services));
-    receiveImage();
-    const unsubscribe = services.sharedImages.subscribe(receiveImage);
+    function replaceImage(nextImage: Photo | null) {
+      if (ownedImageRef.current) void deleteTemporaryImage(services.files, ownedImageRef.current.uri);
+      ownedImageRef.current = nextImage;
+      setImage(nextImage);
+    }
+    const receiveImage = async () => replaceImage(await receiveSharedImage(services));
+    void enqueueTask(receiveImage);
+    const unsubscribe = services.sharedImages.subscribe(
+      () =>
+        void enqueueTask(async () => {
+          // A link can arrive after its image was taken.
+          if (services.sharedImages.hasImage()) await receiveImage();
+        }),
+    );
     return () => {
       unsubscribe();
-      replaceImage(async () => null);
+      void enqueueTask(async () => replaceImage(null));
     };
   }, [services]);
 

@@ -8,6 +8,7 @@ import type { SharedImageSource } from './types';
 import { writeTemporaryImage } from './writeTemporaryImage';
 
 export const deviceSharedImages: SharedImageSource = {
+  hasImage: () => getSharedPayloads().length > 0,
   async takeImage() {
     try {
       // Resolving a shared link would request it from the network.

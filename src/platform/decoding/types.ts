@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { DecoderResult } from '@/domain/codes/normalizeDecodedCode';
+import type { Photo } from '@/domain/documents/types';
 import type { Size } from '@/domain/geometry';
 
 export const TEMPORARY_IMAGE_DIRECTORY = 'cache/decode';
@@ -10,7 +11,7 @@ export interface ImageDecoder {
   /** Reads the dimensions from the file's header. Rejects when the file is not a supported image. */
   getImageSize(uri: string): Promise<Size>;
   /** Rejects when the file is not a readable image. */
-  decodeFile(uri: string): Promise<DecoderResult[]>;
+  decodeFile(photo: Photo): Promise<DecoderResult[]>;
   /** Reads `image` synchronously, so the caller can dispose of it before the promise settles. */
   decodeSkiaImage(image: SkImage): Promise<DecoderResult[]>;
   /** Returns the file at full resolution in an encoding that Skia reads, which excludes HEIC and AVIF. */
@@ -18,6 +19,8 @@ export interface ImageDecoder {
 }
 
 export interface SharedImageSource {
+  /** True from the arrival of a share until `takeImage` settles. */
+  hasImage(): boolean;
   /** Returns the URI of a temporary copy of the image that another app shared, once, and otherwise null. */
   takeImage(): Promise<string | null>;
   /** Calls `listener` when an image reaches the running app. Returns a function that unsubscribes. */

@@ -14,7 +14,7 @@ export async function decodeImage(
   if (isImageTooLarge(photo)) return { status: 'tooLarge' };
   try {
     const imageDecoder = await services.loadImageDecoder();
-    const codes = normalizeDecodedCodes(await imageDecoder.decodeFile(photo.uri));
+    const codes = normalizeDecodedCodes(await imageDecoder.decodeFile(photo));
     if (codes.length > 0) return { status: 'found', codes };
   } catch {
     return { status: 'unreadable' };

@@ -13,18 +13,22 @@ import type { DecodeOptions, DecodeOutcome, DecodeServices } from './types';
 
 const RETRY_BUDGET_MS = 3000;
 
+/** Rendering blocks the thread, so progress and a tap on Cancel are handled only between its steps. */
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
 async function runRetries(
   imageDecoder: ImageDecoder,
   skia: SkiaApi,
   source: SkImage,
   { signal, onProgress, getTimeMs = () => performance.now() }: DecodeOptions,
 ): Promise<DecodedCode[]> {
+  await yieldToEventLoop();
+  if (signal?.aborted) return [];
   const startTime = getTimeMs();
   const confirmCodes = createCodeConfirmer();
   const renderers = runInSkiaScope(skia, (scope) => planRetries(scope, source));
   for (const [index, renderImage] of renderers.entries()) {
-    // Rendering blocks the thread, so progress and a tap on Cancel are handled between retries.
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     const budgetFraction = (getTimeMs() - startTime) / RETRY_BUDGET_MS;
     if (signal?.aborted || budgetFraction >= 1) break;
     onProgress?.(Math.max(budgetFraction, index / renderers.length));

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { CAMERA_BARCODE_TYPES } from '@/domain/codes/cameraBarcodeTypes';
 import { deviceFileStore } from '@/platform/files/deviceFileStore';
+import { normalizeDevicePhoto } from '@/platform/imaging/normalizeDevicePhoto';
 import { deleteOrphanedImages } from '@/services/decode/temporaryImages';
 
 import { createTestStorage } from '../../../../dev/node/createTestStorage';
@@ -23,11 +24,12 @@ jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
 }));
 jest.mock('@/platform/files/deviceFileStore', () => ({ deviceFileStore: {} }));
+jest.mock('@/platform/imaging/normalizeDevicePhoto', () => ({ normalizeDevicePhoto: jest.fn() }));
 jest.mock('../../../../modules/scanwren-native', () => ({
   ScanwrenNative: { decodeImageBarcodes: jest.fn() },
 }));
 
-const IMAGE_URI = 'file:///image.png';
+const PHOTO = { uri: 'file:///image.png', width: 4000, height: 3000 };
 const IMAGE_BYTES = Buffer.from('image bytes');
 const RESULTS = [{ type: 256, data: 'value' }];
 
@@ -39,26 +41,59 @@ beforeEach(async () => {
 });
 afterEach(() => storage.dispose());
 
+const decodeStoredImage = async (uri) =>
+  IMAGE_BYTES.equals(await storage.files.readExternalFile(uri)) ? RESULTS : [];
+
 test('Android decodes with expo-camera, and with the local module when that rejects', async () => {
   Platform.OS = 'android';
   scanFromURLAsync.mockResolvedValueOnce([]).mockRejectedValueOnce(new Error('ML Kit is unavailable'));
   ScanwrenNative.decodeImageBarcodes.mockResolvedValue(RESULTS);
-  expect(await deviceImageDecoder.decodeFile(IMAGE_URI)).toEqual([]);
-  expect(await deviceImageDecoder.decodeFile(IMAGE_URI)).toEqual(RESULTS);
-  expect(scanFromURLAsync).toHaveBeenCalledWith(IMAGE_URI, CAMERA_BARCODE_TYPES);
+  expect(await deviceImageDecoder.decodeFile(PHOTO)).toEqual([]);
+  expect(await deviceImageDecoder.decodeFile(PHOTO)).toEqual(RESULTS);
+  expect(scanFromURLAsync).toHaveBeenCalledWith(PHOTO.uri, CAMERA_BARCODE_TYPES);
 });
 
-test('iOS decodes a retry with the local module, from a file that is deleted even on failure', async () => {
-  Platform.OS = 'ios';
-  const image = { encodeToBytes: () => IMAGE_BYTES };
-  ScanwrenNative.decodeImageBarcodes
-    .mockImplementationOnce(async (uri) =>
-      IMAGE_BYTES.equals(await storage.files.readExternalFile(uri)) ? RESULTS : [],
-    )
-    .mockRejectedValueOnce(new Error('Vision failed'));
-  expect(await deviceImageDecoder.decodeSkiaImage(image)).toEqual(RESULTS);
-  await expect(deviceImageDecoder.decodeSkiaImage(image)).rejects.toThrow('Vision failed');
+test('Android decodes a payload that is not UTF-8 with the local module', async () => {
+  Platform.OS = 'android';
+  scanFromURLAsync.mockResolvedValue([{ type: 256, data: null, raw: 'WIFI:S:Caf\uFFFD;;' }]);
+  ScanwrenNative.decodeImageBarcodes.mockResolvedValue([{ type: 256, data: 'WIFI:S:Café;;' }]);
+  expect(await deviceImageDecoder.decodeFile(PHOTO)).toEqual([{ type: 256, data: 'WIFI:S:Café;;' }]);
+});
+
+test('Android decodes a reduced copy of a 50 MP photo, and deletes it', async () => {
+  Platform.OS = 'android';
+  normalizeDevicePhoto.mockResolvedValue({ bytes: IMAGE_BYTES });
+  scanFromURLAsync.mockImplementation(decodeStoredImage);
+  expect(await deviceImageDecoder.decodeFile({ ...PHOTO, width: 8160, height: 6120 })).toEqual(RESULTS);
   expect(storage.findFilesContaining(IMAGE_BYTES)).toEqual([]);
+});
+
+test('iOS decodes a file with the local module only', async () => {
+  Platform.OS = 'ios';
+  ScanwrenNative.decodeImageBarcodes.mockResolvedValue(RESULTS);
+  expect(await deviceImageDecoder.decodeFile(PHOTO)).toEqual(RESULTS);
+  expect(scanFromURLAsync).not.toHaveBeenCalled();
+});
+
+test.each(['android', 'ios'])(
+  '%s passes a retry to the local module in a temporary file',
+  async (platform) => {
+    Platform.OS = platform;
+    const image = { encodeToBytes: () => IMAGE_BYTES };
+    ScanwrenNative.decodeImageBarcodes
+      .mockImplementationOnce(decodeStoredImage)
+      .mockRejectedValueOnce(new Error('Decoder failed'));
+    expect(await deviceImageDecoder.decodeSkiaImage(image)).toEqual(RESULTS);
+    await expect(deviceImageDecoder.decodeSkiaImage(image)).rejects.toThrow('Decoder failed');
+    expect(storage.findFilesContaining(IMAGE_BYTES)).toEqual([]);
+    expect(scanFromURLAsync).not.toHaveBeenCalled();
+  },
+);
+
+test('a failed deletion of a retry’s file does not discard its codes', async () => {
+  deviceFileStore.deleteExternalFile = () => Promise.reject(new Error('EIO'));
+  ScanwrenNative.decodeImageBarcodes.mockResolvedValue(RESULTS);
+  expect(await deviceImageDecoder.decodeSkiaImage({ encodeToBytes: () => IMAGE_BYTES })).toEqual(RESULTS);
 });
 
 test('a shared image outlives the cleared payload, but not the next launch', async () => {
@@ -74,8 +109,14 @@ test('a shared image outlives the cleared payload, but not the next launch', asy
   expect(IMAGE_BYTES.equals(await storage.files.readExternalFile(uri))).toBe(true);
 
   await storage.files.writeBytes('cache/ImagePicker/image.png', IMAGE_BYTES);
+  await storage.files.writeBytes('cache/expo-sharing/image.png', IMAGE_BYTES);
   await deleteOrphanedImages(storage.files);
   expect(storage.findFilesContaining(IMAGE_BYTES)).toEqual([]);
+
+  // A recreated activity repeats the call in the same process.
+  await storage.files.writeBytes('cache/ImagePicker/image.png', IMAGE_BYTES);
+  await deleteOrphanedImages(storage.files);
+  expect(storage.findFilesContaining(IMAGE_BYTES)).toHaveLength(1);
 });
 
 test('a shared link is cleared without being resolved', async () => {
