@@ -76,10 +76,10 @@ function drawFiltered(
   const { width, height } = lighting;
   const { source, cellPixels, uniforms } =
     filter === 'bw'
-      ? { source: THRESHOLD_SHADER, cellPixels: lighting.thresholds, uniforms: [] }
+      ? { source: THRESHOLD_SHADER, cellPixels: lighting.getThresholds(), uniforms: [] }
       : {
           source: TONE_SHADER,
-          cellPixels: lighting.paperColors,
+          cellPixels: filter === 'document' ? lighting.paperColors : lighting.getConservativePaperColors(),
           uniforms: getToneUniforms(filter, lighting),
         };
   return drawImage(scope, getImageSize(page), (canvas, { skia, own }) => {

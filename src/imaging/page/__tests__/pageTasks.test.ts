@@ -38,15 +38,25 @@ async function renderPage(bytes, edits, output) {
   return image;
 }
 
-async function filterScene(filter, shadowBlur = 8) {
-  const { bytes } = await renderPage(
-    await sharp(Buffer.from(createSceneSvg(shadowBlur)))
-      .png()
-      .toBuffer(),
-    { filter },
-  );
+/** Returns a function that reads one pixel of the filtered `svg`. */
+async function filterSvg(filter, svg) {
+  const { bytes } = await renderPage(await sharp(Buffer.from(svg)).png().toBuffer(), { filter });
   const readColor = await createColorReader(bytes);
-  const readPixel = (x, y) => readColor({ x: (x + 0.5) / WIDTH, y: (y + 0.5) / HEIGHT });
+  return (x, y) => readColor({ x: (x + 0.5) / WIDTH, y: (y + 0.5) / HEIGHT });
+}
+
+/** Ruled paper with `content` on top, which can use a blur of four pixels. */
+const createRuledSvg = (
+  content,
+) => `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+  <filter id="blur" filterUnits="userSpaceOnUse"><feGaussianBlur stdDeviation="4"/></filter>
+  <rect width="240" height="300" fill="#ddd8cc"/>
+  <path d="M70 90V280" stroke="#444" stroke-width="100" stroke-dasharray="2 14"/>
+  ${content}
+</svg>`;
+
+async function filterScene(filter, shadowBlur = 8) {
+  const readPixel = await filterSvg(filter, createSceneSvg(shadowBlur));
   return {
     darkestPaper: Math.min(...[50, 130, 150, 172, 215, 285].flatMap((y) => readPixel(222, y))),
     banner: readPixel(40, 20),
@@ -87,6 +97,27 @@ test('Auto and Grayscale even out the light, and only Auto keeps colour', async 
   expect(Math.min(auto.darkestPaper, grayscale.darkestPaper)).toBeGreaterThan(228);
   expect(auto.stamp[2] - auto.stamp[0]).toBeGreaterThan(100);
   expect(new Set(grayscale.stamp).size).toBe(1);
+});
+
+test.each(['#b4b0a8', '#808080', '#7a5c40'])(
+  'Auto keeps a band of colour %s along the edge',
+  async (color) => {
+    const readPixel = await filterSvg(
+      'auto',
+      createRuledSvg(`<path d="M0 0H240V52L0 48Z" fill="${color}"/>`),
+    );
+    expect(Math.max(...[10, 120, 230].map((x) => readPixel(x, 20)[1]))).toBeLessThan(215);
+    expect(readPixel(200, 80)[1]).toBeGreaterThan(240);
+  },
+);
+
+test('B&W leaves a narrow shadow white and a stroke of the same width black', async () => {
+  const readPixel = await filterSvg(
+    'bw',
+    createRuledSvg(`<rect x="160" width="8" height="200" opacity="0.5" filter="url(#blur)"/>
+      <rect x="205" y="40" width="8" height="160" opacity="0.35"/>`),
+  );
+  expect([164, 209].map((x) => readPixel(x, 100)[0])).toEqual([255, 0]);
 });
 
 test.each([0, 90, 180, 270])(

@@ -1,5 +1,5 @@
-import type { Grid } from './cellGrid';
-import { findFilledCells } from './findFilledCells';
+import { dilateGrid, erodeGrid, type Grid } from './cellGrid';
+import { countEnclosingEdges } from './countEnclosingEdges';
 import { findLargeRegions, floodFill, getTintDistance, type Region } from './regions';
 
 /** A shadow is lit by other sources than the rest of the page, so its tint differs more as it deepens. */
@@ -13,13 +13,30 @@ const MIN_SHADOW_BORDER = 0.04;
 /** A fraction of a region's area. */
 const MAX_LIGHT_PRINT_AREA = 0.015;
 const MAX_DARK_PAGE_BRIGHTNESS = 110;
+/** One side of a picture or box may fade into the paper, where a flood fill leaks in. */
+const MIN_ENCLOSED_SIDE_COUNT = 3;
+/** In cells. */
+const MASK_SMOOTHING_RADIUS = 3;
+
+interface PaperCells {
+  /** 0..1 per cell. */
+  weights: Float32Array;
+  /** As `weights`, but zero behind a sharp edge, which can be that of a printed band or of a very hard shadow. */
+  getConservativeWeights(): Float32Array;
+}
+
+/** An opening and then a closing, because a stroke can imitate or hide an edge on a few lines of cells. */
+function smoothMask(mask: Grid): Uint32Array {
+  'worklet';
+  const radius = MASK_SMOOTHING_RADIUS;
+  return erodeGrid(dilateGrid(erodeGrid(mask, radius), 2 * radius), radius).values;
+}
 
 /**
  * Separates bare paper, lit or shaded, from pictures and filled boxes. `background` holds packed colours with
- * the strokes removed. Returns a weight in 0..1 per cell, or null for a picture or card with too little paper
- * to measure the light on.
+ * the strokes removed. Returns null for a picture or card with too little paper to measure the light on.
  */
-export function findPaperCells(background: Grid): Float32Array | null {
+export function findPaperCells(background: Grid): PaperCells | null {
   'worklet';
   const { values } = background;
   const getScore = ({ cells, medianColor }: Region) => cells.length * medianColor ** 2;
@@ -50,8 +67,8 @@ export function findPaperCells(background: Grid): Float32Array | null {
       getPaperWeight(region.medianColor) > 0.5 &&
       !hasLightPrint(region),
   );
-  const filledCells = findFilledCells(background);
-  for (const cell of mainRegion.cells) if (filledCells[cell]) weights[cell] = 0;
+  const sideCounts = countEnclosingEdges(background);
+  for (const cell of mainRegion.cells) if (sideCounts[cell] >= MIN_ENCLOSED_SIDE_COUNT) weights[cell] = 0;
   const cells = [mainRegion, ...shadows].flatMap((region) =>
     region.cells.filter((cell) => weights[cell] > 0),
   );
@@ -64,7 +81,13 @@ export function findPaperCells(background: Grid): Float32Array | null {
     mask,
     (from, to) => values[to] >>> 24 >= values[from] >>> 24 && weights[to] > 0,
   );
-  return cells.length < values.length * MIN_PAPER_AREA
-    ? null
-    : weights.map((weight, cell) => weight * mask[cell]);
+  if (cells.length < values.length * MIN_PAPER_AREA) return null;
+  const paperWeights = weights.map((weight, cell) => weight * mask[cell]);
+  return {
+    weights: paperWeights,
+    getConservativeWeights: () => {
+      const ambiguityMask = smoothMask({ ...background, values: new Uint32Array(sideCounts) });
+      return paperWeights.map((weight, cell) => (ambiguityMask[cell] ? 0 : weight));
+    },
+  };
 }

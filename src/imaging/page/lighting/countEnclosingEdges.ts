@@ -4,7 +4,6 @@ import type { Grid } from './cellGrid';
 const MAX_PRINT_REFLECTANCE = 0.88;
 /** An edge is sharp when this fraction of its change over seven cells falls within three. */
 const MIN_EDGE_SHARPNESS = 0.8;
-const MIN_ENCLOSED_SIDE_COUNT = 3;
 
 /** Walks one line of cells and increments `sideCounts` wherever a sharp drop has not been reversed. */
 function countEnclosedCells(
@@ -35,11 +34,8 @@ function countEnclosedCells(
   }
 }
 
-/**
- * Marks the cells that sharp, darkening edges enclose. This finds pictures and boxes even when one of their
- * sides fades into the paper, where a flood fill would leak in.
- */
-export function findFilledCells({ width, height, values }: Grid): Uint8Array {
+/** Returns for each cell the number of sides, 0..4, on which a sharp edge separates it from brighter paper. */
+export function countEnclosingEdges({ width, height, values }: Grid): Uint8Array {
   'worklet';
   const brightness = new Uint8Array(values.map((color) => color >>> 24));
   const sideCounts = new Uint8Array(values.length);
@@ -51,5 +47,5 @@ export function findFilledCells({ width, height, values }: Grid): Uint8Array {
     countEnclosedCells(brightness, sideCounts, x, width, height);
     countEnclosedCells(brightness, sideCounts, (height - 1) * width + x, -width, height);
   }
-  return sideCounts.map((count) => (count >= MIN_ENCLOSED_SIDE_COUNT ? 1 : 0));
+  return sideCounts;
 }
