@@ -28,7 +28,6 @@ export function fitSize(content: Size, container: Size): Size {
 
 /** `degrees` is a multiple of 90. */
 export function rotateSize({ width, height }: Size, degrees: number): Size {
-  'worklet';
   return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 

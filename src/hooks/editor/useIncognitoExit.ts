@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ScannedDocument } from '@/domain/documents/types';
-import { discardPages } from '@/services/documents/removePages';
+import { deleteDocument } from '@/services/documents/documents';
 import { confirmDestructiveAction } from '@/store/choiceStore';
 
 /**
- * Deletes the pages of an incognito document when its editor closes, and asks first unless their latest state
- * was exported. Returns the function that records an export.
+ * Deletes an incognito document when its editor closes, and asks first unless its latest state was exported.
+ * Returns the function that records an export.
  */
 export function useIncognitoExit({ id, isIncognito, pages, updatedAt }: ScannedDocument): () => void {
   const { t } = useTranslation();
@@ -29,11 +29,7 @@ export function useIncognitoExit({ id, isIncognito, pages, updatedAt }: ScannedD
       }));
     if (!canLeave) return;
     navigation.dispatch(action);
-    await discardPages(
-      services,
-      id,
-      pages.map((page) => page.id),
-    );
+    await deleteDocument(services, id);
   });
 
   return () => setExportedVersion(updatedAt);

@@ -9,7 +9,6 @@ export function useLayoutSize(inset: number): [Size | null, (event: LayoutChange
   const storeSize = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const width = layout.width - 2 * inset;
     const height = layout.height - 2 * inset;
-    // A covered screen reports an empty layout.
     if (width > 0 && height > 0) setSize({ width, height });
   };
   return [size, storeSize];

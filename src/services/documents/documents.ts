@@ -3,11 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
 import type { ScannedDocument } from '@/domain/documents/types';
+import { getLoadedDocument } from '@/store/documentStore';
 import { useSettingsStore } from '@/store/settingsStore';
 
-import { changeDocument, editDocument, openDocument, registerDocument } from './documentChanges';
+import { editDocument, openDocument, registerDocument } from './documentChanges';
 import { processDocument } from './processingQueue';
-import { deletePageFiles } from './removePages';
+import { discardPages } from './removePages';
 import type { DocumentServices } from './types';
 
 function getDefaultTitle(): string {
@@ -43,13 +44,10 @@ export function renameDocument(
   return editDocument(database, documentId, (document) => ({ ...document, title }));
 }
 
-export async function deleteDocument(
-  { database, files }: DocumentServices,
-  documentId: string,
-): Promise<void> {
-  const document = await openDocument(database, documentId);
-  if (!document) return;
-  await changeDocument(database, documentId, (latestDocument) => ({ ...latestDocument, pages: [] }));
+export async function deleteDocument(services: DocumentServices, documentId: string): Promise<void> {
+  await openDocument(services.database, documentId);
+  const getPageIds = () => getLoadedDocument(documentId)?.pages.map(({ id }) => id) ?? [];
+  // A running import can add a page during each write.
+  while (getPageIds().length > 0) await discardPages(services, documentId, getPageIds());
   registerDocument(documentId, null);
-  await deletePageFiles(files, document.pages);
 }

@@ -2,6 +2,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { t } from 'i18next';
 
 import type { Photo } from '@/domain/documents/types';
+import { getLoadedDocument } from '@/store/documentStore';
 import { showSnackbar } from '@/store/messageStore';
 
 import { runWithSystemUi } from '../systemUi';
@@ -42,6 +43,8 @@ export async function importPhotos(services: DocumentServices, documentId: strin
       failureMessages.add(getAddPageMessage(error));
     }
   }
+  const isDocumentDeleted = getLoadedDocument(documentId) === null;
+  if (isDocumentDeleted) return [];
   if (failureMessages.size > 0) {
     const reasons = [...failureMessages].join(' ');
     const counts = { addedCount: pageIds.length, photoCount: photos.length };

@@ -162,6 +162,26 @@ test('an import names each cause of a skipped photo, keeps the others and delete
   expect(storage.listFiles().filter((path) => path.startsWith('camera-'))).toEqual([]);
 });
 
+test('a document that is deleted during an import stays deleted, without files or a message', async () => {
+  app.picker.mockResolvedValue({
+    assets: await Promise.all([1, 2, 3].map((pageNumber) => writePhoto(storage, pageNumber))),
+  });
+  const documentId = app.createDocument();
+  let photoCount = 0;
+  let pendingDeletion;
+  app.services.files.writeBytes = async (path, bytes) => {
+    await storage.files.writeBytes(path, bytes);
+    if (path.endsWith('/photo') && ++photoCount === 2)
+      pendingDeletion = app.deleteDocument(app.services, documentId);
+  };
+  await app.importPhotos(app.services, documentId);
+  await pendingDeletion;
+  await app.waitUntilIdle();
+  expect(await listDocumentSummaries(app.services.database)).toEqual([]);
+  expect(listPageFiles(storage)).toEqual([]);
+  expect(app.getSnackbarMessage()).toBeUndefined();
+});
+
 test('a photo that fails to decode in the background is removed with a message', async () => {
   const [page] = await createPages([Buffer.from('not an image'), 2]);
   expect(app.getSnackbarMessage()).toBe('editor.addPage.damaged');
