@@ -37,7 +37,11 @@ export async function normalizeDevicePhoto(uri: string): Promise<EncodedImage | 
   const source = await Image.loadAsync(
     { uri },
     { maxWidth: MAX_PAGE_LONG_SIDE, maxHeight: MAX_PAGE_LONG_SIDE },
-  ).catch(() => null);
+  ).catch((error: Error) => {
+    // Null would delete the page as damaged, although a later attempt can succeed.
+    if (error.message.includes('OutOfMemoryError')) throw error;
+    return null;
+  });
   try {
     // The manipulator rejects an animated reference, but reads the first frame from the file.
     return source && (await encodeImage(source.isAnimated ? uri : source, format));

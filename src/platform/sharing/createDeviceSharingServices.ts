@@ -9,6 +9,7 @@ import { escapeUriFileName } from '@/domain/export/fileNames';
 import { getCompanionPackageName, getCompanionStoreUrl } from './companionConfig';
 import type { CompanionApp, ShareSheetOptions, SharingServices, StagedFile } from './types';
 import { ScanwrenNative } from '../../../modules/scanwren-native';
+import { systemAppState } from '../appState';
 import { getDeviceFile } from '../files/deviceFileStore';
 
 /** From this API level on, an app adds images to the MediaStore without a permission. */
@@ -24,6 +25,21 @@ function measureView(view: View): Promise<LayoutRectangle> {
   );
 }
 
+/**
+ * On Android, react-native-share settles only for RESULT_OK and RESULT_CANCELED. A target that returns another
+ * code would block every later transfer, so the return to the app also ends the share.
+ */
+function waitForShareResult(pendingResult: Promise<{ success: boolean }>): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = systemAppState.subscribe((status) => {
+      if (Platform.OS !== 'android' || status !== 'active') return;
+      unsubscribe();
+      resolve(false);
+    });
+    void pendingResult.then(({ success }) => resolve(success), reject).finally(unsubscribe);
+  });
+}
+
 async function openShareSheet(files: StagedFile[], { title, anchor }: ShareSheetOptions): Promise<boolean> {
   const urls = files.map(getFileUri);
   // react-native-share anchors its popover to the centre of the window. Its undocumented `anchor` option
@@ -33,14 +49,14 @@ async function openShareSheet(files: StagedFile[], { title, anchor }: ShareSheet
     // expo-sharing does not report whether a target was chosen.
     return false;
   }
-  const { success } = await Share.open({
+  const pendingResult = Share.open({
     // On Android `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps accept than ACTION_SEND.
     ...(urls.length === 1 ? { url: urls[0] } : { urls }),
     type: files[0].mimeType,
     subject: title,
     failOnCancel: false,
   });
-  return success;
+  return waitForShareResult(pendingResult);
 }
 
 const androidCompanionApp: CompanionApp = {

@@ -93,9 +93,11 @@ describe('normalizeDevicePhoto', () => {
     expect(release).toHaveBeenCalledTimes(3);
   });
 
-  test('distinguishes a damaged file from a full disk', async () => {
+  test('distinguishes a damaged file from exhausted memory and a full disk', async () => {
     Image.loadAsync.mockRejectedValueOnce(new Error('Failed to load'));
     expect(await normalizeDevicePhoto('file:///photo')).toBeNull();
+    Image.loadAsync.mockRejectedValueOnce(new Error('Failed to load the image: java.lang.OutOfMemoryError'));
+    await expect(normalizeDevicePhoto('file:///photo')).rejects.toThrow('OutOfMemoryError');
     saveAsync.mockRejectedValueOnce(new Error('ENOSPC'));
     await expect(normalizeDevicePhoto('file:///photo')).rejects.toThrow('ENOSPC');
     expect(release).toHaveBeenCalledTimes(3);

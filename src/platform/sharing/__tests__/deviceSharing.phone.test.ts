@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import { ScanwrenNative } from '../../../../modules/scanwren-native';
+import { systemAppState } from '../../appState';
 import { createDeviceSharingServices } from '../createDeviceSharingServices';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { companionPackageName: 'org.example.pdf' } } }));
@@ -15,6 +16,7 @@ jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: t
 jest.mock('../../../../modules/scanwren-native', () => ({
   ScanwrenNative: { sendImagesToPackage: jest.fn() },
 }));
+jest.mock('../../appState', () => ({ systemAppState: { subscribe: jest.fn(() => jest.fn()) } }));
 jest.mock('../../files/deviceFileStore', () => ({
   getDeviceFile: (path) => ({ uri: encodeURI(`file:///${path}`), contentUri: `content://app/${path}` }),
 }));
@@ -68,6 +70,13 @@ test('one file is shared as a single URL, and cancelling resolves to false', asy
 });
 
 if (Platform.OS === 'android') {
+  test('a share whose result is never reported ends on the return to the app', async () => {
+    Share.open.mockReturnValueOnce(new Promise(() => undefined));
+    const pendingResult = openShareSheet(FILES, {});
+    systemAppState.subscribe.mock.calls[0][0]('active');
+    expect(await pendingResult).toBe(false);
+  });
+
   test.each([true, false])(
     'the companion app is sent ordered content URIs; installed: %s',
     async (isInstalled) => {
