@@ -6,6 +6,8 @@ import { expect, test } from './support/fixtures';
 
 const SMALL_PHOTO = { width: 360, height: 480 };
 const LONG_PRESS_MS = 600;
+/** The largest error of a colour channel in a flat area of a JPEG. */
+const JPEG_TOLERANCE = 12;
 
 const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 const getDocumentId = (page) => page.url().split('/').pop();
@@ -66,8 +68,10 @@ test('acceptance check 8: captured pages keep their crop, filter, rotation and o
   expect(info.height / info.width).toBeCloseTo(Math.SQRT2, 1);
   expect(await readPageNumber(uprightPage)).toBe(1);
   const readUprightColor = await createColorReader(uprightPage);
-  expect(readUprightColor(STAMP_CENTER), 'the blue stamp').toEqual([0, 0, 0]);
-  expect(readUprightColor({ x: 0.93, y: 0.95 }), 'the paper in the shadow').toEqual([255, 255, 255]);
+  expect(Math.max(...readUprightColor(STAMP_CENTER)), 'the blue stamp').toBeLessThan(JPEG_TOLERANCE);
+  expect(Math.min(...readUprightColor({ x: 0.93, y: 0.95 })), 'the paper in the shadow').toBeGreaterThan(
+    255 - JPEG_TOLERANCE,
+  );
 });
 
 test('pages are imported, moved, deleted, restored and renamed, and survive a full disk', async ({
@@ -113,7 +117,8 @@ test('pages are imported, moved, deleted, restored and renamed, and survive a fu
   await expect(app.getButton('Retry')).toBeHidden();
   await app.pressButton('Apply to all');
   for (const renderedPage of await readRenderedPages(page, getDocumentId(page))) {
-    expect(new Set((await createColorReader(renderedPage))(STAMP_CENTER)).size).toBe(1);
+    const stampColor = (await createColorReader(renderedPage))(STAMP_CENTER);
+    expect(Math.max(...stampColor) - Math.min(...stampColor)).toBeLessThan(JPEG_TOLERANCE);
   }
 
   await app.pressButton('Rename');
