@@ -1,5 +1,5 @@
-import { expect } from '../support/fixtures';
 import { defineScreens } from './defineScreens';
+import { expect } from '../support/fixtures';
 
 defineScreens('document capture', async ({ page, app, t, captureScreen }) => {
   await page.goto('/document');

@@ -1,12 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createInstance } from 'i18next';
 
-import de from '../../src/i18n/locales/de';
-import en from '../../src/i18n/locales/en';
-import hi from '../../src/i18n/locales/hi';
-import zh from '../../src/i18n/locales/zh';
-import { expect, test } from '../support/fixtures';
 import { installTextScale } from './installTextScale';
+import de from '../../src/i18n/locales/de.json';
+import en from '../../src/i18n/locales/en.json';
+import hi from '../../src/i18n/locales/hi.json';
+import zh from '../../src/i18n/locales/zh.json';
+import { expect, test } from '../support/fixtures';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 

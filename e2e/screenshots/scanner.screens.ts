@@ -1,6 +1,6 @@
+import { defineScreens } from './defineScreens';
 import { SAMPLE_CODES } from '../../dev/browser/sampleCamera/drawCodeScene';
 import { expect } from '../support/fixtures';
-import { defineScreens } from './defineScreens';
 
 const EDGE_CASES = {
   warnings: { value: 'http://bank.example@xn--80ak6aa92e.com/login' },

@@ -12,15 +12,15 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/settings';
 
-import english from './locales/en';
+import english from './locales/en.json';
 
 const LOCALES = {
   en: { dateLocale: 'en', loadStrings: async () => ({ default: english }) },
-  de: { dateLocale: germanDates, loadStrings: () => import('./locales/de') },
-  es: { dateLocale: spanishDates, loadStrings: () => import('./locales/es') },
-  fr: { dateLocale: frenchDates, loadStrings: () => import('./locales/fr') },
-  hi: { dateLocale: hindiDates, loadStrings: () => import('./locales/hi') },
-  zh: { dateLocale: chineseDates, loadStrings: () => import('./locales/zh') },
+  de: { dateLocale: germanDates, loadStrings: () => import('./locales/de.json') },
+  es: { dateLocale: spanishDates, loadStrings: () => import('./locales/es.json') },
+  fr: { dateLocale: frenchDates, loadStrings: () => import('./locales/fr.json') },
+  hi: { dateLocale: hindiDates, loadStrings: () => import('./locales/hi.json') },
+  zh: { dateLocale: chineseDates, loadStrings: () => import('./locales/zh.json') },
 } satisfies Record<Language, unknown>;
 
 void i18next.use(initReactI18next).init({

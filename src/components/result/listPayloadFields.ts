@@ -5,7 +5,7 @@ import { PASSWORD_MASK } from '@/domain/payload/maskWifiPassword';
 import type { EventFields, ParsedPayload, UpiFields } from '@/domain/payload/types';
 import { removeBidiControls } from '@/domain/text/removeBidiControls';
 import { formatDate, formatTime } from '@/i18n/formatDate';
-import type english from '@/i18n/locales/en';
+import type english from '@/i18n/locales/en.json';
 
 type FieldName = keyof typeof english.result.fields;
 

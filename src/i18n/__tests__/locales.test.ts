@@ -11,7 +11,7 @@ function flattenStrings(tree, prefix = '') {
 }
 
 const loadStrings = async (language) =>
-  Object.fromEntries(flattenStrings((await import(`../locales/${language}`)).default));
+  Object.fromEntries(flattenStrings((await import(`../locales/${language}.json`)).default));
 const listPlaceholders = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
 
 test.each(LANGUAGES)(
