@@ -1,6 +1,6 @@
 import { readRgbaPixels } from '@/imaging/skia';
-import { transcodeImageFile } from '@/platform/decoding/transcodeImageFile';
 import type { ImageDecoder } from '@/platform/decoding/types';
+import { encodeImageFile } from '@/platform/imaging/encodeImageFile';
 import { prepareZXingModule } from 'zxing-wasm/reader';
 
 import { ZXING_MODULE_OVERRIDES } from '../barcodeDetector';
@@ -30,5 +30,5 @@ export const browserImageDecoder: ImageDecoder = {
     return decodeRgbaPixels(context.getImageData(0, 0, width, height));
   },
   decodeSkiaImage: (image) => decodeRgbaPixels(readRgbaPixels(image)),
-  transcodeFile: (uri) => transcodeImageFile(browserFileStore, uri),
+  transcodeFile: async (uri) => (await encodeImageFile(browserFileStore, uri)).bytes,
 };

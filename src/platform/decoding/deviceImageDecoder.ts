@@ -6,8 +6,8 @@ import type { DecoderResult } from '@/domain/codes/normalizeDecodedCode';
 import type { Photo } from '@/domain/documents/types';
 import { IMAGE_FORMATS } from '@/imaging/skia';
 import { deviceFileStore } from '@/platform/files/deviceFileStore';
+import { encodeImageFile } from '@/platform/imaging/encodeImageFile';
 
-import { transcodeImageFile } from './transcodeImageFile';
 import type { ImageDecoder } from './types';
 import { writeTemporaryImage } from './writeTemporaryImage';
 import { ScanwrenNative } from '../../../modules/scanwren-native';
@@ -49,5 +49,5 @@ export const deviceImageDecoder: ImageDecoder = {
   // `scanFromURLAsync` would open two ML Kit clients for each retry and close neither.
   decodeSkiaImage: async (image) =>
     decodeBytes(image.encodeToBytes(IMAGE_FORMATS.jpeg, 95), decodeWithLocalModule),
-  transcodeFile: (uri) => transcodeImageFile(deviceFileStore, uri),
+  transcodeFile: async (uri) => (await encodeImageFile(deviceFileStore, uri)).bytes,
 };

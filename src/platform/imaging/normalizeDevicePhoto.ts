@@ -1,11 +1,12 @@
 import { File } from 'expo-file-system';
-import { Image, type ImageRef } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Image } from 'expo-image';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import { MAX_PAGE_LONG_SIDE } from '@/domain/documents/limits';
 import { supportsTransparency } from '@/domain/documents/photoBytes';
 import type { EncodedImage } from '@/imaging/page/pageTasks';
 
+import { encodeImageFile } from './encodeImageFile';
 import { ORIGINAL_QUALITY } from './types';
 import { deviceFileStore } from '../files/deviceFileStore';
 
@@ -19,20 +20,8 @@ function selectFormat(uri: string): SaveFormat {
   }
 }
 
-async function encodeImage(source: ImageRef | string, format: SaveFormat): Promise<EncodedImage> {
-  const context = ImageManipulator.manipulate(source);
-  const image = await context.renderAsync().finally(() => context.release());
-  const { uri, width, height } = await image
-    .saveAsync({ format, compress: ORIGINAL_QUALITY })
-    .finally(() => image.release());
-  const bytes = await deviceFileStore
-    .readExternalFile(uri)
-    .finally(() => deviceFileStore.deleteExternalFile(uri));
-  return { bytes, width, height };
-}
-
 export async function normalizeDevicePhoto(uri: string): Promise<EncodedImage | null> {
-  const format = selectFormat(uri);
+  const saveOptions = { format: selectFormat(uri), compress: ORIGINAL_QUALITY };
   // expo-image subsamples while it decodes; the manipulator alone would allocate 200 MB for a 50 MP photo.
   const source = await Image.loadAsync(
     { uri },
@@ -44,7 +33,7 @@ export async function normalizeDevicePhoto(uri: string): Promise<EncodedImage | 
   });
   try {
     // The manipulator rejects an animated reference, but reads the first frame from the file.
-    return source && (await encodeImage(source.isAnimated ? uri : source, format));
+    return source && (await encodeImageFile(deviceFileStore, source.isAnimated ? uri : source, saveOptions));
   } finally {
     source?.release();
     // loadAsync always writes to the disk cache, where a copy would outlive a deleted or incognito page.
