@@ -1,13 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
-
+import { redirectSystemPath } from '@/app/+native-intent';
 import { App } from '@/components/root/App';
 import type { AppServices, Services } from '@/platform/services';
+import { useCallback, useEffect, useState } from 'react';
 
+import { FakeInterstitial } from './ads/FakeInterstitial';
 import { createDevServices } from './createDevServices';
 import { exposeDevControls } from './devControls';
 import { PreviewFrame } from './panel/PreviewFrame';
-import { FakeInterstitial } from './ads/FakeInterstitial';
-import { redirectSystemPath } from '@/app/+native-intent';
 
 const pendingServices = createDevServices();
 

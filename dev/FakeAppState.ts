@@ -1,6 +1,5 @@
-import type { AppStateStatus } from 'react-native';
-
 import type { AppStateSource } from '@/platform/appState';
+import type { AppStateStatus } from 'react-native';
 
 export class FakeAppState implements AppStateSource {
   private status: AppStateStatus = 'active';

@@ -1,10 +1,9 @@
+import type { Services } from '@/platform/services';
 import { Platform } from 'react-native';
 
-import type { Services } from '@/platform/services';
-
 import { createDevAdServices } from './ads/createDevAdServices';
-import { exposeDevControls } from './devControls';
 import { devAppState } from './devAppState';
+import { exposeDevControls } from './devControls';
 
 async function createPlatformServices() {
   if (Platform.OS === 'web') return (await import('./browser/createBrowserServices')).createBrowserServices();

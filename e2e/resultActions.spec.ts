@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { parsePayload } from '../src/domain/payload/parsePayload';
 import { expect, test } from './support/fixtures';
 import { recordBrowserCalls } from './support/recordBrowserCalls';
+import { parsePayload } from '../src/domain/payload/parsePayload';
 
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 

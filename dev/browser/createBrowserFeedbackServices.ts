@@ -1,7 +1,6 @@
-import { Asset } from 'expo-asset';
-
 import { playHapticPulse } from '@/platform/feedback/playHapticPulse';
 import type { FeedbackServices } from '@/platform/feedback/types';
+import { Asset } from 'expo-asset';
 
 export function createBrowserFeedbackServices(): FeedbackServices {
   return {

@@ -3,18 +3,18 @@ import { systemAppState } from '@/platform/appState';
 import { openSqliteConnection } from '@/platform/openSqliteConnection';
 import type { Services } from '@/platform/services';
 
+import { createBrowserActionServices } from './actions/createBrowserActionServices';
 import { installBarcodeDetector } from './barcodeDetector';
 import { browserFileStore } from './browserFileStore';
 import { createBrowserCaptureServices } from './capture/createBrowserCaptureServices';
+import { createBrowserFeedbackServices } from './createBrowserFeedbackServices';
 import { createBrowserDecodingServices } from './decoding/createBrowserDecodingServices';
 import { createBrowserImagingServices } from './imaging/createBrowserImagingServices';
+import { installDevanagariFallback } from './installDevanagariFallback';
+import { installSampleCamera } from './sampleCamera/installSampleCamera';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
 import { createBrowserVaultServices } from './vault/createBrowserVaultServices';
-import { createBrowserActionServices } from './actions/createBrowserActionServices';
-import { createBrowserFeedbackServices } from './createBrowserFeedbackServices';
-import { installSampleCamera } from './sampleCamera/installSampleCamera';
 import { waitForStorageLock } from './waitForStorageLock';
-import { installDevanagariFallback } from './installDevanagariFallback';
 
 export async function createBrowserServices(): Promise<Omit<Services, keyof AdServices>> {
   await waitForStorageLock();

@@ -1,6 +1,5 @@
-import SqliteDatabase from 'better-sqlite3';
-
 import type { SqlExecutor, SqlValue } from '@/database/types';
+import SqliteDatabase from 'better-sqlite3';
 
 export function openNodeConnection(filePath = ':memory:'): SqlExecutor & { close(): void } {
   const connection = new SqliteDatabase(filePath);

@@ -1,10 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { AppServices } from '@/platform/services';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AdSection } from './AdSection';
 import { AuthenticatorSection } from './AuthenticatorSection';

@@ -1,8 +1,7 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { SectionLabel } from '@/components/primitives/SectionLabel';
 import { SPACING } from '@/constants/layout';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 /** A titled, wrapping row of chips. */
 export function PanelSection({ title, children }: PropsWithChildren<{ title: string }>) {

@@ -1,9 +1,8 @@
-import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { DARK_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { AppServices } from '@/platform/services';
+import type { PropsWithChildren } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DevPanel } from './DevPanel';
 

@@ -1,12 +1,12 @@
 import { Chip } from '@/components/primitives/Chip';
 
+import { PanelSection } from './PanelSection';
 import {
   CODE_SCENE_NAMES,
   showCodeScene,
   showNextPage,
   useSampleSceneStore,
 } from '../browser/sampleCamera/sampleSceneStore';
-import { PanelSection } from './PanelSection';
 
 export function SceneSection() {
   const { isInstalled, codeIndex, isCodeInView } = useSampleSceneStore();

@@ -3,9 +3,9 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { AppEffects } from '@/components/root/AppEffects';
 import { RecoveryScreen } from '@/components/root/RecoveryScreen';
 import { RootView } from '@/components/root/RootView';
+import { ScanResultHost } from '@/components/scanner/ScanResultHost';
 import { VaultHost } from '@/components/vault/VaultHost';
 import { useTheme } from '@/contexts/ThemeContext';
-import { ScanResultHost } from '@/components/scanner/ScanResultHost';
 
 // A stack screen opened by a link gets the tabs beneath it, so that Back stays in the app.
 export const unstable_settings = { anchor: '(tabs)' };

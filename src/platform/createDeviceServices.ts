@@ -1,16 +1,16 @@
+import { createDeviceActionServices } from './actions/createDeviceActionServices';
 import { createDeviceAdServices } from './ads/createDeviceAdServices';
+import { systemAppState } from './appState';
 import { createDeviceCaptureServices } from './capture/createDeviceCaptureServices';
 import { createDeviceDecodingServices } from './decoding/createDeviceDecodingServices';
-import { createDeviceImagingServices } from './imaging/createDeviceImagingServices';
-import { createDeviceSharingServices } from './sharing/createDeviceSharingServices';
-import { createDeviceVaultServices } from './vault/createDeviceVaultServices';
-import { systemAppState } from './appState';
-import { deviceFileStore } from './files/deviceFileStore';
-import { openSqliteConnection } from './openSqliteConnection';
-import type { Services } from './services';
-import { createDeviceActionServices } from './actions/createDeviceActionServices';
 import { loadDeviceSound } from './feedback/loadDeviceSound';
 import { playHapticPulse } from './feedback/playHapticPulse';
+import { deviceFileStore } from './files/deviceFileStore';
+import { createDeviceImagingServices } from './imaging/createDeviceImagingServices';
+import { openSqliteConnection } from './openSqliteConnection';
+import type { Services } from './services';
+import { createDeviceSharingServices } from './sharing/createDeviceSharingServices';
+import { createDeviceVaultServices } from './vault/createDeviceVaultServices';
 
 export function createDeviceServices(): Services {
   return {

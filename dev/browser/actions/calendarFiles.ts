@@ -1,6 +1,5 @@
-import ICAL from 'ical.js';
-
 import type { ContactFields, EventFields } from '@/domain/payload/types';
+import ICAL from 'ical.js';
 
 /** Returns a jCal property, or no property when `value` is empty. */
 function createProperty(name: string, value: string | string[], type = 'text') {

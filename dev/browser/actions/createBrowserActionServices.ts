@@ -1,7 +1,7 @@
 import type { ActionServices } from '@/platform/actions/types';
 
-import { downloadFile } from '../sharing/downloadFile';
 import { createICalendar, createVCard } from './calendarFiles';
+import { downloadFile } from '../sharing/downloadFile';
 
 export function createBrowserActionServices(): ActionServices {
   return {

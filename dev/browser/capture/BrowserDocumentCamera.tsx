@@ -1,7 +1,6 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
-
 import { analyzeFrame, type FrameAnalysis } from '@/imaging/capture/analyzeFrame';
 import type { DocumentCameraProps } from '@/platform/capture/types';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 const FRAME_INTERVAL_MS = 80;
 const VGA_LONG_SIDE = 640;

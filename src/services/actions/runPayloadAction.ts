@@ -13,8 +13,8 @@ import {
 } from '@/domain/actions/actionUrls';
 import type { EventFields, ParsedPayload, WifiFields } from '@/domain/payload/types';
 import type { AppServices } from '@/platform/services';
-import { copySecret } from '@/services/vault/copySecret';
 import { runWithSystemUi } from '@/services/systemUi';
+import { copySecret } from '@/services/vault/copySecret';
 import { requestChoice } from '@/store/choiceStore';
 import { showSnackbar, showToast } from '@/store/messageStore';
 
