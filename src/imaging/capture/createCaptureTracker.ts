@@ -30,12 +30,15 @@ function getMovement(quad: Quad, otherQuad: Quad, heightToWidth: number): number
 export function createCaptureTracker() {
   let lastDetection: (FrameAnalysis & { quad: Quad; timeMs: number }) | null = null;
   let steadyStart: { quad: Quad; timeMs: number } | null = null;
-  let capturedPage: { signature: PageSignature; changeStartMs: number | null } | null = null;
+  let capturedPage: { signature: PageSignature; quad: Quad; changeStartMs: number | null } | null = null;
 
   function trackCapturedPage({ frame }: FrameAnalysis, timeMs: number): void {
     if (!capturedPage || !lastDetection) return;
-    // Sampling at the last known quad tells a missed detection from a page that has left.
-    const isUnchanged = isSamePage(capturedPage.signature, createPageSignature(frame, lastDetection.quad));
+    // Sampling at the captured quad too tells a missed or changed detection from a page that has left.
+    const { signature } = capturedPage;
+    const isUnchanged = [lastDetection.quad, capturedPage.quad].some((quad) =>
+      isSamePage(signature, createPageSignature(frame, quad)),
+    );
     capturedPage.changeStartMs = isUnchanged ? null : (capturedPage.changeStartMs ?? timeMs);
     if (timeMs - (capturedPage.changeStartMs ?? timeMs) >= PAGE_CHANGE_DURATION_MS) {
       capturedPage = null;
@@ -67,6 +70,7 @@ export function createCaptureTracker() {
       if (!lastDetection || !steadyStart) return;
       capturedPage = {
         signature: createPageSignature(lastDetection.frame, lastDetection.quad),
+        quad: lastDetection.quad,
         changeStartMs: null,
       };
     },

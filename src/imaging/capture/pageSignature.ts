@@ -8,6 +8,8 @@ const MARGIN = 0.05;
 /** Differences are relative to the mean luminance of the page. */
 const MAX_MEAN_DIFFERENCE = 0.035;
 const MAX_CELL_DIFFERENCE = 0.3;
+const ROW_NOISE = 0.01;
+const ROW_DIFFERENCE_PER_CONTRAST = 0.55;
 const MAX_BRIGHTNESS_RATIO = 1.6;
 
 export interface PageSignature {
@@ -44,13 +46,27 @@ export function createPageSignature(
   return { cells: cells.map((cell) => cell / mean), mean };
 }
 
+function getMean(values: Float32Array): number {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
+/** Returns the mean difference between vertically adjacent cells, which bounds the effect of corner jitter. */
+function getVerticalContrast({ cells }: PageSignature): number {
+  return getMean(cells.subarray(CELLS_PER_SIDE).map((cell, index) => Math.abs(cell - cells[index])));
+}
+
 export function isSamePage(left: PageSignature, right: PageSignature): boolean {
   // A blank page and a plain desk differ only in brightness.
   if (Math.max(left.mean / right.mean, right.mean / left.mean) > MAX_BRIGHTNESS_RATIO) return false;
-  const differences = left.cells.map((cell, index) => Math.abs(cell - right.cells[index]));
-  const meanDifference = differences.reduce((sum, difference) => sum + difference) / differences.length;
+  const differences = left.cells.map((cell, index) => cell - right.cells[index]);
+  // Two pages of light text differ little overall, but a paragraph break changes a whole row of cells.
+  const maxRowDifference = ROW_NOISE + ROW_DIFFERENCE_PER_CONTRAST * getVerticalContrast(left);
+  for (let offset = 0; offset < differences.length; offset += CELLS_PER_SIDE) {
+    if (Math.abs(getMean(differences.subarray(offset, offset + CELLS_PER_SIDE))) > maxRowDifference)
+      return false;
+  }
+  const distances = differences.map(Math.abs);
   return (
-    meanDifference < MAX_MEAN_DIFFERENCE &&
-    differences.every((difference) => difference < MAX_CELL_DIFFERENCE)
+    getMean(distances) < MAX_MEAN_DIFFERENCE && distances.every((distance) => distance < MAX_CELL_DIFFERENCE)
   );
 }
