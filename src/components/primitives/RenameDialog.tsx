@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { removeBidiControls } from '@/domain/text/removeBidiControls';
+
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
 
 const MAX_NAME_LENGTH = 200;
+const ZERO_WIDTH_SPACE = '\u200b';
 
 interface RenameDialogProps {
   fieldLabel: string;
@@ -16,11 +19,12 @@ interface RenameDialogProps {
   onClose(): void;
 }
 
-export function RenameDialog({ fieldLabel, initialName, onSave, onClose }: RenameDialogProps) {
+/** Holds the text inside the portal. Props cross it one render late, which would drop typed characters. */
+function RenameForm({ fieldLabel, initialName, onSave, onClose }: RenameDialogProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
   const [hasFailed, setHasFailed] = useState(false);
-  const name = text.trim();
+  const name = removeBidiControls(text).replaceAll(ZERO_WIDTH_SPACE, '').trim();
   const validationError =
     name === ''
       ? t('common.nameRequired')
@@ -31,7 +35,7 @@ export function RenameDialog({ fieldLabel, initialName, onSave, onClose }: Renam
     if (!validationError) onSave(name).then(onClose, () => setHasFailed(true));
   };
   return (
-    <Dialog title={t('common.rename')} isDismissible={text === initialName} onClose={onClose}>
+    <>
       <TextField
         label={fieldLabel}
         value={text}
@@ -46,6 +50,15 @@ export function RenameDialog({ fieldLabel, initialName, onSave, onClose }: Renam
         <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         <Button label={t('common.save')} disabled={!!validationError} onPress={saveName} />
       </ButtonRow>
+    </>
+  );
+}
+
+export function RenameDialog(props: RenameDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={t('common.rename')} isDismissible={false} onClose={props.onClose}>
+      <RenameForm {...props} />
     </Dialog>
   );
 }
