@@ -85,3 +85,24 @@ test('Show code draws a barcode that reads back in its own format', async ({ pag
     );
   await expect.poll(decodeScreenshot).toEqual([['code_128', 'MEMBER-42']]);
 });
+
+test('a double tap does not press the control that moves under the finger, and Escape closes the sheet', async ({
+  page,
+  app,
+}) => {
+  const takeCalls = await recordBrowserCalls(page);
+  await app.open();
+  await app.scanCode('upi://pay?pa=shop@example&pn=Shop&am=250');
+  await page.evaluate(() => {
+    for (const label of ['Keep in history', 'Pay UPI']) {
+      const tap = new MouseEvent('click', { bubbles: true, clientX: 280, clientY: 720 });
+      document.querySelector(`[aria-label="${label}"]`).dispatchEvent(tap);
+    }
+  });
+  const star = page.getByRole('checkbox', { name: 'Star' });
+  await star.press('Space');
+  await expect(star).toBeChecked();
+  expect(await takeCalls('openedUrls')).toEqual([]);
+  await page.keyboard.press('Escape');
+  await expect(app.getSheet()).toHaveCount(0);
+});

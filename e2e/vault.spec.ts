@@ -87,7 +87,8 @@ test('a backup survives auto-lock, a forgotten PIN and a reset', async ({ page, 
     await app.pressButton('Cancel');
     // The import dialog must wait for its own screen.
     await expect(app.getSheet()).toHaveCount(0);
-    await app.pressButton('Back');
+    // Back is where Cancel was, so a quick click would count as a double tap.
+    await app.getButton('Back').press('Enter');
     await app.openTab('Vault');
     await submitPassphrase('wrong passphrase', 'Cannot decrypt backup');
     await submitPassphrase(TEST_PASSPHRASE, 'Added: 2');

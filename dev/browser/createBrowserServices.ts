@@ -2,6 +2,7 @@ import type { AdServices } from '@/platform/ads/types';
 import { systemAppState } from '@/platform/appState';
 import { openSqliteConnection } from '@/platform/openSqliteConnection';
 import type { Services } from '@/platform/services';
+import i18next from 'i18next';
 
 import { createBrowserActionServices } from './actions/createBrowserActionServices';
 import { installBarcodeDetector } from './barcodeDetector';
@@ -10,6 +11,7 @@ import { createBrowserCaptureServices } from './capture/createBrowserCaptureServ
 import { createBrowserFeedbackServices } from './createBrowserFeedbackServices';
 import { createBrowserDecodingServices } from './decoding/createBrowserDecodingServices';
 import { createBrowserImagingServices } from './imaging/createBrowserImagingServices';
+import { installDesktopInput } from './installDesktopInput';
 import { installDevanagariFallback } from './installDevanagariFallback';
 import { installSampleCamera } from './sampleCamera/installSampleCamera';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
@@ -22,6 +24,8 @@ export async function createBrowserServices(): Promise<Omit<Services, keyof AdSe
   const pendingConnection = openSqliteConnection();
   installBarcodeDetector();
   installDevanagariFallback();
+  installDesktopInput();
+  i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
   const devices = await navigator.mediaDevices.enumerateDevices();
   if (!devices.some(({ kind }) => kind === 'videoinput')) installSampleCamera();
   return {

@@ -37,7 +37,9 @@ function createAppDriver(page) {
     /** Returns the topmost sheet or dialog. */
     getSheet: () => page.getByRole('dialog'),
     async closeSheet() {
-      await app.pressButton('Close');
+      // Clicks on the Close buttons of consecutive sheets could count as a double tap.
+      await expect(app.getButton('Close')).toBeInViewport({ ratio: 1 });
+      await app.getButton('Close').press('Enter');
       await expect(app.getSheet()).toHaveCount(0);
     },
     getButton: (name) => page.getByRole('button', { name, exact: true }),
