@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -27,10 +27,14 @@ export function useIncognitoExit({ id, isIncognito, pages, updatedAt }: ScannedD
         confirmLabel: t('common.discard'),
         cancelLabel: t('editor.incognito.keepEditing'),
       }));
-    if (!canLeave) return;
-    navigation.dispatch(action);
-    await deleteDocument(services, id);
+    if (canLeave) navigation.dispatch(action);
   });
+
+  useEffect(() => {
+    if (!isIncognito) return;
+    // The next launch repeats a failed deletion.
+    return () => void deleteDocument(services, id).catch(() => undefined);
+  }, [services, id, isIncognito]);
 
   return () => setExportedVersion(updatedAt);
 }
