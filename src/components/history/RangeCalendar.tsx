@@ -1,4 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
+import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,7 +62,9 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps) {
   const styles = useStyles();
   const [month, setMonth] = useState(() => dayjs(range?.lastDay));
   const isCurrentMonth = month.isSame(dayjs(), 'month');
-  const weeks = listCalendarWeeks(month);
+  const [{ firstWeekday }] = useCalendars();
+  // The system counts weekdays from 1 for Sunday.
+  const weeks = listCalendarWeeks(month, (firstWeekday ?? 1) - 1);
   const addMonths = (monthCount: number) => {
     const targetMonth = month.add(monthCount, 'month');
     setMonth(targetMonth.isAfter(dayjs()) ? dayjs() : targetMonth);

@@ -6,9 +6,13 @@ import type { DayRange } from './scanFilter';
 const WEEK_COUNT = 6;
 const DAYS_PER_WEEK = 7;
 
-/** Returns the weeks that cover `month`. They start on the first weekday of the current locale. */
-export function listCalendarWeeks(month: Dayjs): Dayjs[][] {
-  const firstDay = month.startOf('month').startOf('week');
+/** Returns the weeks that cover `month`. `firstWeekday` is 0 for Sunday. */
+export function listCalendarWeeks(month: Dayjs, firstWeekday: number): Dayjs[][] {
+  const monthStart = month.startOf('month');
+  const firstDay = monthStart.subtract(
+    (monthStart.day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+    'day',
+  );
   return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
       firstDay.add(weekIndex * DAYS_PER_WEEK + dayIndex, 'day'),

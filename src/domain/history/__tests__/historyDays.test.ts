@@ -22,7 +22,7 @@ it.each([
   ['2028-02-10', 29],
   ['2027-05-01', 31],
 ])('lists every day of the month of %s under its weekday', (day, expectedDayCount) => {
-  const weeks = listCalendarWeeks(dayjs(day));
+  const weeks = listCalendarWeeks(dayjs(day), 0);
   expect(weeks.flat().filter((date) => date.isSame(day, 'month'))).toHaveLength(expectedDayCount);
   for (const week of weeks) expect(week.map((date) => date.day())).toEqual([0, 1, 2, 3, 4, 5, 6]);
 });
@@ -31,4 +31,8 @@ it('selects a range in either order and restarts on the third day', () => {
   const range = selectRangeDay(selectRangeDay(null, '2027-03-09'), '2027-02-20');
   expect(range).toEqual({ firstDay: '2027-02-20', lastDay: '2027-03-09' });
   expect(selectRangeDay(range, '2027-03-01')).toEqual({ firstDay: '2027-03-01', lastDay: '2027-03-01' });
+});
+
+test('weeks start on the given weekday', () => {
+  expect(listCalendarWeeks(dayjs('2027-08-15'), 1)[0][0].format('YYYY-MM-DD')).toBe('2027-07-26');
 });
