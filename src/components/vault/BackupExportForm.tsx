@@ -17,7 +17,7 @@ export function BackupExportForm() {
   const services = useServices();
   const anchor = useRef<View>(null);
   const [damagedCount, setDamagedCount] = useState(0);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     defaultValues: { passphrase: '', repetition: '' },
   });
   const {
@@ -43,9 +43,11 @@ export function BackupExportForm() {
     },
   });
   const submitForm = () =>
-    handleSubmit(async ({ passphrase }) =>
-      setDamagedCount(await shareBackup(services, passphrase, { anchor })),
-    )();
+    handleSubmit(async ({ passphrase }) => {
+      const outcome = await shareBackup(services, passphrase, { anchor });
+      setDamagedCount(outcome.damagedCount);
+      if (outcome.isShared) reset();
+    })();
 
   return (
     <Card>

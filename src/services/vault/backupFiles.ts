@@ -23,20 +23,24 @@ export function describeBackupError(error: unknown, fallbackMessage: string): st
     : fallbackMessage;
 }
 
-/** Opens the share sheet with a new backup. Resolves to the number of damaged items that it omits. */
+/** Opens the share sheet with a new backup. `damagedCount` is the number of items that it omits. */
 export async function shareBackup(
   services: AppServices,
   passphrase: string,
   options: ShareOptions,
-): Promise<number> {
+): Promise<{ isShared: boolean; damagedCount: number }> {
   try {
     const { bytes, damagedCount } = await createBackup(services, passphrase);
     const name = `vault-${dayjs().format('YYYY-MM-DD')}.scanwren`;
-    await shareFiles(services, [{ name, mimeType: 'application/octet-stream', content: bytes }], options);
-    return damagedCount;
+    const isShared = await shareFiles(
+      services,
+      [{ name, mimeType: 'application/octet-stream', content: bytes }],
+      options,
+    );
+    return { isShared, damagedCount };
   } catch (error) {
     showSnackbar({ message: describeBackupError(error, t('common.saveFailed')) });
-    return 0;
+    return { isShared: false, damagedCount: 0 };
   }
 }
 
