@@ -12,7 +12,7 @@ export default function createDevConfig({ projectRoot }: ConfigContext): ExpoCon
     version,
     scheme,
     userInterfaceStyle,
-    extra,
+    extra: { ...extra, router: { sitemap: false } },
     platforms: ['android', 'ios', 'web'],
     web: { output: 'single', favicon: '../assets/brand/favicon.png' },
   };

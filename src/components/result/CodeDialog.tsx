@@ -30,10 +30,12 @@ async function encodeSvg(code: DecodedCode): Promise<string | null> {
 export function CodeDialog({ code, title, onClose }: { code: DecodedCode; title: string; onClose(): void }) {
   const { t } = useTranslation();
   const size = Math.min(useScreenLayout().width - DIALOG_HORIZONTAL_SPACE, MAX_CODE_SIZE);
-  const [svg, setSvg] = useState<string | null | undefined>(code.format === 'qr_code' ? null : undefined);
+  // The faster QR view encodes bytes only, and a longer run of digits needs the full encoder.
+  const needsEncoder = code.format !== 'qr_code' || !canEncodeQrCode(code.value);
+  const [svg, setSvg] = useState<string | null | undefined>(needsEncoder ? undefined : null);
   useEffect(() => {
-    if (code.format !== 'qr_code') void encodeSvg(code).then(setSvg);
-  }, [code]);
+    if (needsEncoder) void encodeSvg(code).then(setSvg);
+  }, [code, needsEncoder]);
 
   const isTooLong = svg === null && !canEncodeQrCode(code.value);
   return (

@@ -58,5 +58,5 @@ export function PayloadFields({
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: 14 },
   label: { minWidth: 64, maxWidth: '40%' },
-  value: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  value: { flex: 1, paddingHorizontal: SPACING.md, marginVertical: SPACING.sm },
 });

@@ -1,3 +1,5 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +12,9 @@ import { useChoiceStore } from '@/store/choiceStore';
 export function ChoiceHost() {
   const { t } = useTranslation();
   const pendingChoice = useChoiceStore((state) => state.pendingChoice);
+  const pathname = usePathname();
+  // A question belongs to the screen that asked it, and a link can replace that screen.
+  useEffect(() => () => useChoiceStore.getState().pendingChoice?.settle(null), [pathname]);
   if (!pendingChoice) return null;
   const { title, message, choices, cancelLabel, settle } = pendingChoice;
   return (

@@ -32,11 +32,11 @@ function useTimedMessage(
 export function MessageHost() {
   const { toast, snackbar: pendingSnackbar, snackbarOverlayIds, snackbarOffset } = useMessageStore();
   const topOverlayId = useOverlayStore(({ overlayIds }) => overlayIds.at(-1));
-  // A snackbar waits behind a sheet that opened after it, which it would otherwise seem to describe.
+  // A snackbar hides behind a sheet that opened after it, which it would otherwise seem to describe.
   const snackbar = !topOverlayId || snackbarOverlayIds.includes(topOverlayId) ? pendingSnackbar : null;
   const { insets, horizontalPadding, tabBarClearance } = useScreenLayout();
   useTimedMessage(toast, TOAST_DURATION_MS, hideToast);
-  useTimedMessage(snackbar, SNACKBAR_DURATION_MS, hideSnackbar);
+  useTimedMessage(pendingSnackbar, SNACKBAR_DURATION_MS, hideSnackbar);
 
   const margins = { left: horizontalPadding, right: horizontalPadding };
   // A sheet has its buttons at the bottom, so the snackbar moves to the top while one is open.

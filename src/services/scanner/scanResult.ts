@@ -38,6 +38,8 @@ export function acceptScan(database: Database, code: DecodedCode, source: 'camer
   // Only an image that the user shared into the app can arrive while a sheet is open.
   closeScanResult();
   playFeedback('scanSuccess');
+  // A message about the previous scan would seem to describe this one.
+  showSnackbar(null);
   const { record, isFlagged } = createScan(code, source);
   const storage = isFlagged ? 'undecided' : useSettingsStore.getState().incognito ? 'notStored' : 'stored';
   useScannerStore.setState({ result: { origin: 'scan', record, storage } });
