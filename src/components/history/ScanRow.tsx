@@ -85,11 +85,12 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    // At fractional pixel ratios, the next row can cover a bottom border.
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   selected: { backgroundColor: getTintBackground(colors.primary) },
 }));
