@@ -63,8 +63,8 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps) {
   const [month, setMonth] = useState(() => dayjs(range?.lastDay));
   const isCurrentMonth = month.isSame(dayjs(), 'month');
   const [{ firstWeekday }] = useCalendars();
-  // The system counts weekdays from 1 for Sunday.
-  const weeks = listCalendarWeeks(month, (firstWeekday ?? 1) - 1);
+  // The system counts weekdays from 1 for Sunday. Where it reports none, the language decides.
+  const weeks = listCalendarWeeks(month, firstWeekday ? firstWeekday - 1 : month.startOf('week').day());
   const addMonths = (monthCount: number) => {
     const targetMonth = month.add(monthCount, 'month');
     setMonth(targetMonth.isAfter(dayjs()) ? dayjs() : targetMonth);
