@@ -1,16 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { checkCameraPermission, hasPreloadedGrant } from '@/services/cameraPermission';
 
-import { useAppStatus } from './useAppStatus';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 export type CameraProblem = 'denied' | 'failed';
 
 /** Permission, failure and flashlight state of a camera screen. Mount the camera only while `isRunning`. */
 export function useCameraSession() {
-  const isFocused = useIsFocused();
-  const isVisible = useAppStatus() !== 'background' && isFocused;
+  const isVisible = useIsScreenVisible();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);

@@ -20,6 +20,7 @@ export const RGBA_PIXELS: { colorType: ColorType.RGBA_8888; alphaType: AlphaType
   colorType: 4,
   alphaType: 2,
 };
+export const NEAREST_FILTER: FilterMode.Nearest = 0;
 export const LINEAR_FILTER: FilterMode.Linear = 1;
 export const NO_MIPMAP: MipmapMode.None = 0;
 export const CLAMP_TILES: TileMode.Clamp = 0;

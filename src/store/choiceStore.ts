@@ -17,9 +17,13 @@ export const useChoiceStore = create<{ pendingChoice: PendingChoice | null }>(()
   pendingChoice: null,
 }));
 
+export function cancelPendingChoice(): void {
+  useChoiceStore.getState().pendingChoice?.settle(null);
+}
+
 /** Shows a dialog and resolves to the chosen value, or to null when it is cancelled or replaced. */
 export function requestChoice<const Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
-  useChoiceStore.getState().pendingChoice?.settle(null);
+  cancelPendingChoice();
   return new Promise((resolve) => {
     const settle = (choiceIndex: number | null) => {
       useChoiceStore.setState({ pendingChoice: null });

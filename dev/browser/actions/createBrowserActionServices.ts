@@ -9,7 +9,7 @@ export function createBrowserActionServices(): ActionServices {
     openContactForm: async (contact) =>
       downloadFile(new File([createVCard(contact)], 'contact.vcf', { type: 'text/vcard' })),
     async openEventForm(event) {
-      await downloadFile(new File([createICalendar(event)], 'event.ics', { type: 'text/calendar' }));
+      downloadFile(new File([createICalendar(event)], 'event.ics', { type: 'text/calendar' }));
       return 'opened';
     },
     joinWifi: async () => 'unsupported',

@@ -20,7 +20,7 @@ import { useSetting } from '@/store/settingsStore';
 import { BatchRow } from './BatchRow';
 
 // New rows are inserted at the top and must come into view.
-const SCROLL_ANCHORING = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 const renderRow = ({ item }: { item: BatchItem }) => <BatchRow item={item} />;
 
@@ -69,7 +69,7 @@ export function BatchPanel({ height }: { height: number }) {
             data={items}
             renderItem={renderRow}
             ItemSeparatorComponent={RowDivider}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           />
         )}
       </View>

@@ -20,7 +20,7 @@ function mapToView(quad: Quad, frame: Size, view: Size): number[] {
   ]);
 }
 
-/** Glides to each new set of `coordinates`, which smooths detection jitter. */
+/** Interpolates to each new set of `coordinates`, which smooths detection jitter. */
 function Outline({ coordinates }: { coordinates: number[] }) {
   const smoothedCoordinates = useSharedValue(coordinates);
   useEffect(() => {

@@ -3,11 +3,9 @@ import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/SectionLabel';
 import { SegmentedControl } from '@/components/primitives/SegmentedControl';
-import { useServices } from '@/contexts/ServicesContext';
 import type { ExportDestination, ExportOptions } from '@/domain/export/exportOptions';
 import type { Settings } from '@/domain/settings';
-import { saveSetting } from '@/services/settings/saveSetting';
-import { useSetting } from '@/store/settingsStore';
+import { useSettingControl } from '@/hooks/useSettingControl';
 
 type OptionKey = 'saveFormat' | 'shareFormat' | 'exportSize' | 'pdfPaperSize';
 
@@ -17,15 +15,14 @@ type OptionFieldProps = {
 
 function OptionField({ label, settingKey, values }: OptionFieldProps) {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const settingControl = useSettingControl(settingKey);
   return (
     <View>
       <SectionLabel>{label}</SectionLabel>
       <SegmentedControl
         label={label}
         options={values.map((value) => ({ value, label: t(`export.options.${value}`) }))}
-        value={useSetting(settingKey)}
-        onChange={(value) => void saveSetting(database, settingKey, value)}
+        {...settingControl}
       />
     </View>
   );

@@ -40,7 +40,7 @@ export function GeneratorForm({ type, isActive }: { type: GeneratorType; isActiv
   const draft = { ...EMPTY_DRAFT, ...useWatch({ control: form.control }) };
   if (!isActive) return null;
 
-  // Validating during render, unlike an asynchronous resolver, keeps the code in step with the fields.
+  // Validating during render, unlike an asynchronous resolver, keeps `payload` in sync with the fields.
   const { payload, errors } = evaluateDraft(type, draft);
   const invalidName = errors[0]?.fieldName;
   const byteCount = countUtf8Bytes(payload ?? '');

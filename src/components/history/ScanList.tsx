@@ -13,7 +13,7 @@ import type { ScanListing } from '@/services/history/scanReads';
 import { ScanRow, type ScanRowActions } from './ScanRow';
 
 /** By default FlashList holds the visible rows in place, which would hide a new scan above them. */
-const CONTENT_POSITION = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 /** The default of phones. A browser's default renders twice as many rows outside the viewport. */
 const DRAW_DISTANCE = 250;
 /** Each batch of the first render forces a layout, and the default batch has two rows. */
@@ -79,7 +79,7 @@ export const ScanList = memo(function ScanList({
       overrideProps={FIRST_RENDER_OPTIONS}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={false}

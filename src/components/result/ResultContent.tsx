@@ -16,7 +16,7 @@ import { useScreenProtection } from '@/hooks/vault/useScreenProtection';
 import { copyText } from '@/services/actions/copyText';
 import { runExternalAction } from '@/services/actions/runExternalAction';
 import { copySecret } from '@/services/vault/copySecret';
-import { moveScanToVault } from '@/services/vault/storeInVault';
+import { storeCodesInVault } from '@/services/vault/storeInVault';
 import type { ScanResult } from '@/store/scannerStore';
 import { useSetting } from '@/store/settingsStore';
 
@@ -63,7 +63,7 @@ export function ResultContent({ result, description, onClose }: ResultContentPro
   const copyValue = () => void (isConfidential ? copySecret(services, record.value) : copyText(record.value));
   const shareValue = () => runExternalAction('share', () => services.shareText(record.value), copyValue);
   const moveToVault = async () => {
-    if (await moveScanToVault(services, record)) onClose();
+    if (await storeCodesInVault(services, [record])) onClose();
   };
 
   return (

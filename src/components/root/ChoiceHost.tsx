@@ -6,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/primitives/Button';
 import { Dialog } from '@/components/primitives/Dialog';
 import { SPACING } from '@/constants/layout';
-import { useChoiceStore } from '@/store/choiceStore';
+import { cancelPendingChoice, useChoiceStore } from '@/store/choiceStore';
 
 /** Shows the dialog that `requestChoice` asks for. */
 export function ChoiceHost() {
   const { t } = useTranslation();
   const pendingChoice = useChoiceStore((state) => state.pendingChoice);
   const pathname = usePathname();
-  // A question belongs to the screen that asked it, and a link can replace that screen.
-  useEffect(() => () => useChoiceStore.getState().pendingChoice?.settle(null), [pathname]);
+  // A change of `pathname` cancels `pendingChoice`, because a link can replace the requesting screen.
+  useEffect(() => cancelPendingChoice, [pathname]);
   if (!pendingChoice) return null;
   const { title, message, choices, cancelLabel, settle } = pendingChoice;
   return (

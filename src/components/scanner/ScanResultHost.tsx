@@ -5,7 +5,7 @@ import { ResultSheet } from '@/components/result/ResultSheet';
 import { closeScanResult } from '@/services/scanner/scanResult';
 import { useScannerStore } from '@/store/scannerStore';
 
-/** Lives at the root, so that an unsaved result can be reopened from any screen. */
+/** Mounted at the root, so that an unsaved result can be reopened from any screen. */
 export function ScanResultHost() {
   const result = useScannerStore((state) => state.result);
   const pathname = usePathname();

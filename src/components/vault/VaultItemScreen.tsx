@@ -12,7 +12,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DecodedCode } from '@/domain/scan';
-import { useAppStatus } from '@/hooks/useAppStatus';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { formatRelativeDay } from '@/i18n/formatDate';
 import {
   confirmAndDeleteItem,
@@ -21,7 +21,7 @@ import {
   readItemCode,
   renameItem,
 } from '@/services/vault/vaultItems';
-import { useChoiceStore } from '@/store/choiceStore';
+import { cancelPendingChoice } from '@/store/choiceStore';
 import { showSnackbar } from '@/store/messageStore';
 import { useVaultStore } from '@/store/vaultStore';
 
@@ -29,7 +29,7 @@ import { VaultItemContent } from './VaultItemContent';
 
 /** The root renders these, so they would outlive a lock with an action that copies, pays or deletes the item. */
 function dismissPendingActions(): void {
-  useChoiceStore.getState().pendingChoice?.settle(null);
+  cancelPendingChoice();
   showSnackbar(null);
 }
 
@@ -39,7 +39,7 @@ export function VaultItemScreen({ id }: { id: string }) {
   const { database } = useServices();
   const item = useVaultStore((state) => state.session?.items.find((summary) => summary.id === id));
   const isFocused = useIsFocused();
-  const isInView = useAppStatus() !== 'background' && isFocused;
+  const isInView = useIsScreenVisible();
   const [code, setCode] = useState<DecodedCode | 'loading' | 'damaged' | 'failed'>('loading');
   const [isRenaming, setIsRenaming] = useState(false);
 

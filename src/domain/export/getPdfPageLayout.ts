@@ -1,5 +1,6 @@
 import type { Size } from '../geometry';
 import type { PaperSize } from './exportOptions';
+import { fitSize } from '../documents/pageGeometry';
 
 /** In points of 1/72 inch. */
 const PAPER_SIDES = {
@@ -21,8 +22,6 @@ export function getPdfPageLayout(imageSize: Size, paperSize: PaperSize) {
     imageSize.width > imageSize.height
       ? { width: longSide, height: shortSide }
       : { width: shortSide, height: longSide };
-  const scale = Math.min(page.width / imageSize.width, page.height / imageSize.height);
-  const width = imageSize.width * scale;
-  const height = imageSize.height * scale;
+  const { width, height } = fitSize(imageSize, page);
   return { page, image: { x: (page.width - width) / 2, y: (page.height - height) / 2, width, height } };
 }

@@ -40,7 +40,7 @@ export function getPayloadTitle(payload: ParsedPayload): string {
     .replace(/[\x00-\x08\x0e-\x1f\x7f-\x9f]/g, '');
   const title = splitOnce(text.trim(), /[\n-\r\u2028\u2029]/)[0].trim();
   if (title.length <= MAX_TITLE_LENGTH) return title;
-  // The end of a host names its owner. Neither cut leaves half of a surrogate pair.
+  // The end of a host names its owner. Neither truncation leaves half of a surrogate pair.
   return payload.type === 'url'
     ? `…${title.slice(1 - MAX_TITLE_LENGTH).replace(/^[\udc00-\udfff]/, '')}`
     : `${title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;

@@ -1,18 +1,16 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { createTaskQueue } from '@/domain/createTaskQueue';
 import type { ScanFilter } from '@/domain/history/scanFilter';
-import { useAppStatus } from '@/hooks/useAppStatus';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { appendNextPage, loadScanListing, type ScanListing } from '@/services/history/scanReads';
 import { useScanRevisionStore } from '@/store/scanRevisionStore';
 
 /** Loads the scans that match `filter` while the screen is visible. The last listing stays until the next. */
 export function useScanListing(filter: ScanFilter) {
   const { database } = useServices();
-  const isFocused = useIsFocused();
-  const isVisible = useAppStatus() !== 'background' && isFocused;
+  const isVisible = useIsScreenVisible();
   // A hidden list neither reloads nor renders for each new scan.
   const revision = useScanRevisionStore((state) => (isVisible ? state.revision : null));
   const [enqueueTask] = useState(createTaskQueue);

@@ -3,7 +3,7 @@ import type { Quad } from '@/domain/geometry';
 import type { FrameAnalysis } from './analyzeFrame';
 import { createPageSignature, isSamePage, type PageSignature } from './pageSignature';
 
-/** As a share of the frame width. */
+/** As a fraction of the frame width. */
 const MAX_STEADY_MOVEMENT = 0.02;
 const STEADY_DURATION_MS = 800;
 /** A detection gap up to this long is a missed frame and not a removed page. */

@@ -3,7 +3,7 @@ import type { PixelImage } from '@/imaging/pageDetection/detectPageQuad';
 
 const CELLS_PER_SIDE = 12;
 const SAMPLES_PER_SIDE = CELLS_PER_SIDE * 5;
-/** The share of each side that is skipped, so that corner jitter never samples the background. */
+/** The fraction of each side that is skipped, so that corner jitter never samples the background. */
 const MARGIN = 0.05;
 /** Differences are relative to the mean luminance of the page. */
 const MAX_MEAN_DIFFERENCE = 0.035;

@@ -2,12 +2,19 @@ import type { FilterMode, SkImage } from '@shopify/react-native-skia';
 
 import { getScaleForPixelCount, reduceToPixelCount } from '@/domain/codes/imageLimits';
 import type { Size } from '@/domain/geometry';
-import { getImageSize, LINEAR_FILTER, NO_MIPMAP, readRgbaPixels, type SkiaScope } from '@/imaging/skia';
+import {
+  getImageSize,
+  LINEAR_FILTER,
+  NEAREST_FILTER,
+  NO_MIPMAP,
+  readRgbaPixels,
+  type SkiaScope,
+} from '@/imaging/skia';
 
 import { type EdgeCell, findClusters } from './findClusters';
 import { findFineCells } from './findFineCells';
 import { computeGradientCells } from './gradientCells';
-import { createGreyPaint, drawRect, type GreyPixels, NEAREST_FILTER } from './greyPixels';
+import { createGreyPaint, drawRect, type GreyPixels } from './greyPixels';
 import { getBoundingRect, getImageRect, type OrientedRect } from './orientedRect';
 
 /** A smaller image is its own only region. */

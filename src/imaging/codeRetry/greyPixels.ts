@@ -1,4 +1,4 @@
-import type { FilterMode, SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
 import { drawImage, RGBA_PIXELS, type SkiaScope } from '@/imaging/skia';
@@ -9,8 +9,6 @@ import type { OrientedRect } from './orientedRect';
 export interface GreyPixels extends Size {
   data: Uint8Array;
 }
-
-export const NEAREST_FILTER: FilterMode.Nearest = 0;
 
 const LUMINANCE_WEIGHTS = [0.299, 0.587, 0.114];
 

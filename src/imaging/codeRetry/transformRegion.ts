@@ -6,11 +6,12 @@ import {
   drawImage,
   getImageSize,
   LINEAR_FILTER,
+  NEAREST_FILTER,
   NO_MIPMAP,
   type SkiaScope,
 } from '@/imaging/skia';
 
-import { createGreyPaint, createSkiaImage, drawRect, type GreyPixels, NEAREST_FILTER } from './greyPixels';
+import { createGreyPaint, createSkiaImage, drawRect, type GreyPixels } from './greyPixels';
 import { getImageRect } from './orientedRect';
 
 const MAX_ENLARGED_PIXEL_COUNT = 1_000_000;

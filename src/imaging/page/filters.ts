@@ -1,4 +1,4 @@
-import type { FilterMode, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import { limitLongSide } from '@/domain/documents/pageGeometry';
 import type { PageFilter } from '@/domain/documents/types';
@@ -8,6 +8,7 @@ import {
   drawImage,
   getImageSize,
   LINEAR_FILTER,
+  NEAREST_FILTER,
   NO_MIPMAP,
   readRgbaPixels,
   resizeImage,
@@ -15,8 +16,6 @@ import {
   type SkiaScope,
 } from '../skia';
 import { estimateLighting, LIGHTING_LONG_SIDE, type Lighting } from './lighting/estimateLighting';
-
-const NEAREST_FILTER: FilterMode.Nearest = 0;
 
 /** Dividing by the paper's colour removes shadows and colour casts; a tone curve follows. */
 const TONE_SHADER = `

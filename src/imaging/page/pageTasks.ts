@@ -16,6 +16,7 @@ import {
 import { applyFilters } from './filters';
 import { LIGHTING_LONG_SIDE } from './lighting/estimateLighting';
 import { warpPage } from './warpPage';
+import { interpolatePoints } from '../pageDetection/line';
 
 const PREVIEW_QUALITY = 85;
 /** The fraction trimmed from each side of a detected page, whose blurred edge has the colour of the desk. */
@@ -59,10 +60,9 @@ function detectCorners(scope: SkiaScope, originalBytes: Uint8Array): Quad | null
   const image = resizeImage(scope, original, limitLongSide(getImageSize(original), PHOTO_LONG_SIDE));
   const corners = detectPageQuad({ ...readRgbaPixels(image), channelCount: 4 });
   if (!corners) return null;
-  return corners.map(({ x, y }, index) => {
-    const opposite = corners[(index + 2) % 4];
-    return { x: x + (opposite.x - x) * CROP_INSET, y: y + (opposite.y - y) * CROP_INSET };
-  }) as Quad;
+  return corners.map((corner, index) =>
+    interpolatePoints(corner, corners[(index + 2) % 4], CROP_INSET),
+  ) as Quad;
 }
 
 function renderPage(

@@ -7,6 +7,7 @@ import { insertPage } from '@/domain/documents/pageEdits';
 import { FULL_FRAME } from '@/domain/documents/pageGeometry';
 import { isTruncatedImage } from '@/domain/documents/photoBytes';
 import type { Page, Photo } from '@/domain/documents/types';
+import { deleteTemporaryImage } from '@/services/decode/temporaryImages';
 
 import { editDocument, openDocument } from './documentChanges';
 import { getPhotoPath, retainedPageIds } from './pageFiles';
@@ -74,7 +75,7 @@ export async function addPage(services: DocumentServices, documentId: string, ph
     return await enqueuePhoto(() => storePhoto(services, documentId, photo));
   } finally {
     // A failed deletion must not report a stored page as lost.
-    await services.files.deleteExternalFile(photo.uri).catch(() => undefined);
+    await deleteTemporaryImage(services.files, photo.uri);
   }
 }
 

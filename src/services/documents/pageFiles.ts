@@ -5,7 +5,7 @@ import type { FileStore, StoragePath } from '@/platform/files/types';
 export const STORED_PAGES_DIRECTORY = 'documents/pages';
 export const INCOGNITO_PAGES_DIRECTORY = 'cache/incognito-pages';
 
-/** Pages of this process whose files are in use without a row: being added, incognito, or awaiting Undo. */
+/** Pages that this process added or removed reversibly. They may have no row, so recovery skips their files. */
 export const retainedPageIds = new Set<string>();
 
 export function getPageDirectory({ id, isIncognito }: Page): StoragePath {

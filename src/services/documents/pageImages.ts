@@ -11,7 +11,7 @@ import { getCommittedPage } from './processPage';
 import type { DocumentServices } from './types';
 
 /** Processes the page until `selectResult` returns a value for its committed state. */
-async function processUntil<Result>(
+async function processPageUntil<Result>(
   services: DocumentServices,
   reference: PageReference,
   selectResult: (page: Page) => Result | null,
@@ -31,7 +31,7 @@ export async function getRenderedPage(
   services: DocumentServices,
   reference: PageReference,
 ): Promise<Size & { path: StoragePath; byteCount: number }> {
-  const [page, { edits, ...details }] = await processUntil(services, reference, getCurrentRender);
+  const [page, { edits, ...details }] = await processPageUntil(services, reference, getCurrentRender);
   return { ...details, path: getRenderPath(page, edits, 'full') };
 }
 
@@ -41,7 +41,7 @@ export async function renderPageImage(
   reference: PageReference,
   output: OutputOptions,
 ): Promise<EncodedImage> {
-  const [page] = await processUntil(services, reference, ({ original }) => original);
+  const [page] = await processPageUntil(services, reference, ({ original }) => original);
   const originalBytes = await services.files.readBytes(getOriginalPath(page));
   const [image] = await services.runPageTask('renderPage', { originalBytes, edits: page, outputs: [output] });
   return image;

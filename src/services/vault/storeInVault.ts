@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { SqlExecutor } from '@/database/types';
 import { readVaultItems, writeVaultItems } from '@/database/vaultItemRepository';
 import { deleteScansByValue, purgeDeletedRows, runPendingVacuum } from '@/database/vaultPlaintextRemoval';
-import type { DecodedCode, ScanRecord } from '@/domain/scan';
+import type { DecodedCode } from '@/domain/scan';
 import { createUniqueLabel, type VaultItem } from '@/domain/vault';
 import { decryptCode, encryptItem } from '@/security/itemCipher';
 import { showSnackbar, showToast } from '@/store/messageStore';
@@ -85,8 +85,4 @@ export async function storeCodesInVault(
   } finally {
     isStoring = false;
   }
-}
-
-export function moveScanToVault(services: VaultAccessServices, record: ScanRecord): Promise<boolean> {
-  return storeCodesInVault(services, [record]);
 }

@@ -14,13 +14,13 @@ function createQuad(offsetX = 0, offsetY = 0) {
   ].map(([x, y]) => ({ x: x + offsetX, y: y + offsetY }));
 }
 
-/** Returns a frame of a page whose text lines cover `textShare` of its height, or of the bare desk for null. */
-function createFrame(textShare, exposure = 1) {
+/** Returns a frame of a page whose text lines cover `textFraction` of its height, or of the bare desk for null. */
+function createFrame(textFraction, exposure = 1) {
   const data = Uint8Array.from({ length: WIDTH * HEIGHT }, (_, index) => {
     const row = Math.floor(index / WIDTH);
     const [u, v] = [((index % WIDTH) / WIDTH - 0.2) / 0.6, (row / HEIGHT - 0.2) / 0.6];
-    if (textShare === null || u < 0 || u > 1 || v < 0 || v > 1) return 70 * exposure;
-    return (u > 0.1 && u < 0.9 && v > 0.1 && v < textShare && row % 2 === 0 ? 140 : 230) * exposure;
+    if (textFraction === null || u < 0 || u > 1 || v < 0 || v > 1) return 70 * exposure;
+    return (u > 0.1 && u < 0.9 && v > 0.1 && v < textFraction && row % 2 === 0 ? 140 : 230) * exposure;
   });
   return { data, width: WIDTH, height: HEIGHT, channelCount: 1 };
 }

@@ -7,7 +7,7 @@ import { deleteScans } from '@/services/history/scanDeletion';
 import { runSnackbarAction, useMessageStore } from '@/store/messageStore';
 import { lockVault } from '@/store/vaultStore';
 
-import { moveScanToVault, storeCodesInVault } from '../storeInVault';
+import { storeCodesInVault } from '../storeInVault';
 import { unlockWithPin } from '../unlockVault';
 import { createBackup, importBackup } from '../vaultBackup';
 import { renameItem, searchItems } from '../vaultItems';
@@ -103,7 +103,7 @@ describe('moving a scan that also has a copy in unused page space', () => {
   });
 
   test('removes every copy of its value', async () => {
-    expect(await moveScanToVault(services, records[2])).toBe(true);
+    expect(await storeCodesInVault(services, [records[2]])).toBe(true);
     expect(await readScanValues()).toEqual(['door']);
     expect(await readCodes(services)).toEqual([code]);
     expect(services.findFilesContaining('tide-table-42')).toEqual([]);
@@ -116,7 +116,7 @@ describe('moving a scan that also has a copy in unused page space', () => {
       .mockImplementation((sql) =>
         sql.startsWith('VACUUM') ? Promise.reject(new Error('disk full')) : execAsync(sql),
       );
-    expect(await moveScanToVault(services, records[2])).toBe(true);
+    expect(await storeCodesInVault(services, [records[2]])).toBe(true);
     await runPendingVacuum(services.database);
     expect(services.findFilesContaining('tide-table-42')).not.toEqual([]);
     execSpy.mockImplementation(execAsync).mockClear();
