@@ -1,4 +1,4 @@
-import { leaveAndReturn, presetAdMode, waitForAdRequest } from './support/ads';
+import { leaveAndReturn, presetAdMode, waitForAdRequest, setAdMode } from './support/ads';
 import { expect, test } from './support/fixtures';
 import { addSampleScans } from './support/history';
 
@@ -9,8 +9,6 @@ const DECODE_WAIT_MS = 800;
 
 const getBanner = (container) => container.getByRole('group', { name: 'Advertisement' });
 const getAffiliateLink = (page) => page.getByRole('link', { name: /Affiliate link/ });
-const setAdMode = (page, mode) =>
-  page.evaluate((value) => window.scanwrenDev.adProvider.setMode(value), mode);
 const listCalls = (page) => page.evaluate(() => window.scanwrenDev.adProvider.calls);
 const readTimestamp = (app) =>
   app.queryRows("SELECT value_json FROM settings WHERE key = 'lastInterstitialAt'");

@@ -1,3 +1,4 @@
+import { setAdMode } from './support/ads';
 import { createPagePhoto } from './support/documentScenes';
 import { expect, test } from './support/fixtures';
 import { recordBrowserCalls } from './support/recordBrowserCalls';
@@ -10,7 +11,7 @@ test('capture takes each steady page once, calls no ad provider, and asks before
 }) => {
   const takeCalls = await recordBrowserCalls(page);
   await app.open();
-  await page.evaluate(() => window.scanwrenDev.adProvider.setMode('failing'));
+  await setAdMode(page, 'failing');
   await page.getByRole('radio', { name: 'Document' }).click();
   await expect(page.getByText('Point at a page')).toBeVisible();
   const countAdCalls = () => page.evaluate(() => window.scanwrenDev.adProvider.calls.length);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { setAdMode } from './support/ads';
 import { createCodeImage } from './support/createCodeImage';
 import { pickImage, shareImage, suspendSkiaDownload } from './support/decodeDriver';
 import {
@@ -32,7 +33,7 @@ test.beforeEach(async ({ page, app }) => {
   app.expectedConsoleMessages.push(/Error requesting UserMedia/);
   await page.addInitScript(trackFileUrls);
   await app.open('/scan', { permission: 'denied' });
-  await page.evaluate(() => window.scanwrenDev.adProvider.setMode('absent'));
+  await setAdMode(page, 'absent');
   await expect(app.getButton('Grant')).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { presetAdMode, setAdMode } from './support/ads';
 import { createPagePhoto } from './support/documentScenes';
 import { seedNumberedDocument } from './support/exportDriver';
 import { expect, test } from './support/fixtures';
@@ -14,7 +15,7 @@ const listPageDirectories = (page) =>
   page.evaluate(() => window.scanwrenDev.services.files.listDirectory('documents/pages'));
 
 test('documents are imported, found, renamed, opened and deleted', async ({ page, app }) => {
-  await page.addInitScript(() => localStorage.setItem('scanwren.dev.adMode', 'absent'));
+  await presetAdMode(page, 'absent');
   await app.open('/documents');
 
   await test.step('an import opens the editor and then heads the list', async () => {
@@ -34,7 +35,7 @@ test('documents are imported, found, renamed, opened and deleted', async ({ page
     const controls = [page.getByRole('searchbox'), getRows(page).last(), app.getButton('Scan document')];
     const getBoxes = () => Promise.all(controls.map((control) => control.boundingBox()));
     const initialBoxes = await getBoxes();
-    await page.evaluate(() => window.scanwrenDev.adProvider.setMode('instant'));
+    await setAdMode(page, 'instant');
     const bannerBox = await page.getByRole('group', { name: 'Advertisement' }).boundingBox();
     expect(await getBoxes()).toEqual(initialBoxes);
     expect(bannerBox.y + bannerBox.height).toBeLessThanOrEqual(initialBoxes[2].y - 16);

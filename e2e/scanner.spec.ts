@@ -1,3 +1,4 @@
+import { setAdMode } from './support/ads';
 import { createCodeImage } from './support/createCodeImage';
 import { expect, test } from './support/fixtures';
 import { recordBrowserCalls } from './support/recordBrowserCalls';
@@ -60,7 +61,7 @@ test('the camera stops in the background and on other screens, and resumes with 
   app,
 }) => {
   await app.open();
-  await page.evaluate(() => window.scanwrenDev.adProvider.setMode('absent'));
+  await setAdMode(page, 'absent');
   const flashlight = page.getByRole('switch', { name: 'Flashlight' });
   await flashlight.click();
   await expect(flashlight).toBeChecked();
@@ -84,7 +85,7 @@ test('the camera starts after permission is granted, and after Retry when it fai
 }) => {
   app.expectedConsoleMessages.push(/Error requesting UserMedia/);
   await app.open('/scan', { permission: 'denied', image: await createCodeImage('recovered') });
-  await page.evaluate(() => window.scanwrenDev.adProvider.setMode('absent'));
+  await setAdMode(page, 'absent');
   await expect(app.getButton('Grant')).toBeVisible();
 
   await app.setAppStatus('background');

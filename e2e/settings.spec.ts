@@ -1,18 +1,18 @@
 import { expect, test } from './support/fixtures';
 
-const LIGHT_TEXT = 'rgb(11, 18, 32)';
-const DARK_TEXT = 'rgb(241, 245, 249)';
+const LIGHT_THEME_TEXT_COLOR = 'rgb(11, 18, 32)';
+const DARK_THEME_TEXT_COLOR = 'rgb(241, 245, 249)';
 
 test('the theme follows the system until one is chosen, which persists', async ({ page, app }) => {
   const heading = page.getByRole('heading', { name: 'Settings' });
   await app.open('/settings');
-  await expect(heading).toHaveCSS('color', LIGHT_TEXT);
+  await expect(heading).toHaveCSS('color', LIGHT_THEME_TEXT_COLOR);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(heading).toHaveCSS('color', DARK_TEXT);
+  await expect(heading).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
   await page.getByRole('radiogroup', { name: 'Theme' }).getByRole('radio', { name: 'Light' }).click();
-  await expect(heading).toHaveCSS('color', LIGHT_TEXT);
+  await expect(heading).toHaveCSS('color', LIGHT_THEME_TEXT_COLOR);
   await app.reload();
-  await expect(heading).toHaveCSS('color', LIGHT_TEXT);
+  await expect(heading).toHaveCSS('color', LIGHT_THEME_TEXT_COLOR);
 });
 
 test.describe('with the system language de-AT', () => {

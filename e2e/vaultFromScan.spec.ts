@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { findStoredText } from './support/searchStorage';
 import { completePinSetup, TEST_SEED } from './support/vaultDriver';
 
-const BANNER = 'Looks sensitive — store in vault?';
+const SENSITIVE_NOTICE_TEXT = 'Looks sensitive — store in vault?';
 const GALLERY_SECRET = '0123456789abcdef'.repeat(4);
 const BATCH_SECRET = `0x${'a1b2c'.repeat(8)}`;
 const HISTORY_SECRET = 'tide-table-42';
@@ -17,12 +17,12 @@ test('acceptance check 5: a seed phrase goes to the vault, not History; acceptan
   const protectedScreen = page.locator('[data-screen-protected]');
   await page.clock.install();
   await app.open();
-  await expect(await app.scanCode(TEST_SEED)).toContainText(BANNER);
+  await expect(await app.scanCode(TEST_SEED)).toContainText(SENSITIVE_NOTICE_TEXT);
 
   await app.pressButton('Vault');
   await expect(protectedScreen).toHaveCount(1);
   await app.pressButton('Cancel');
-  await expect(app.getSheet()).toContainText(BANNER);
+  await expect(app.getSheet()).toContainText(SENSITIVE_NOTICE_TEXT);
   await expect(protectedScreen).toHaveCount(0);
 
   await app.pressButton('Vault');

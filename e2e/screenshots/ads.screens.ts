@@ -1,5 +1,5 @@
 import { defineScreens } from './defineScreens';
-import { leaveAndReturn, waitForAdRequest } from '../support/ads';
+import { leaveAndReturn, waitForAdRequest, setAdMode } from '../support/ads';
 import { expect } from '../support/fixtures';
 
 defineScreens('ads', async ({ page, app, t, captureScreen }) => {
@@ -19,6 +19,6 @@ defineScreens('ads', async ({ page, app, t, captureScreen }) => {
   await captureScreen('ads-interstitial');
   await app.pressButton('Close ad');
 
-  await page.evaluate(() => window.scanwrenDev.adProvider.setMode('absent'));
+  await setAdMode(page, 'absent');
   await captureResult('ads-keyword-without-banner', 'Replacement water filter, 3 pack');
 });

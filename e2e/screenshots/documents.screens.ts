@@ -1,12 +1,12 @@
 import { defineScreens } from './defineScreens';
+import { setAdMode } from '../support/ads';
 import { seedNumberedDocument } from '../support/exportDriver';
 
 const LONG_TITLE = 'Nebenkostenabrechnung und Schriftverkehr mit der Hausverwaltung 2026';
 
 defineScreens('documents', async ({ page, app, t, captureScreen }) => {
-  const setAdMode = (mode) => page.evaluate((value) => window.scanwrenDev.adProvider.setMode(value), mode);
   await app.open('/documents');
-  await setAdMode('absent');
+  await setAdMode(page, 'absent');
   await page.getByText(t('documents.emptyTitle')).waitFor();
   await captureScreen('documents-empty');
 
@@ -15,7 +15,7 @@ defineScreens('documents', async ({ page, app, t, captureScreen }) => {
   await seedNumberedDocument(page, 'Train receipts', 1);
   await seedNumberedDocument(page, 'Rental agreement', 3);
   await captureScreen('documents-list');
-  await setAdMode('instant');
+  await setAdMode(page, 'instant');
   await captureScreen('documents-banner');
 
   await page.getByRole('searchbox').fill('passport');

@@ -14,3 +14,7 @@ export function waitForAdRequest(page, method) {
     method,
   );
 }
+
+export function setAdMode(page, mode) {
+  return page.evaluate((value) => window.scanwrenDev.adProvider.setMode(value), mode);
+}

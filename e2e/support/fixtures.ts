@@ -10,7 +10,7 @@ const createDataUrl = (imageBuffer) =>
 
 function createAppDriver(page) {
   const app = {
-    /** `webcam` takes `permission`, `isFailing` and `image`, the picture that is in view at launch. */
+    /** `webcam` takes `permission` and `image`, the picture that is in view at launch. */
     async open(path = '/scan', { image, ...webcam } = {}) {
       await page.addInitScript(installTestWebcam, { ...webcam, imageUrl: createDataUrl(image) });
       await page.goto(path);

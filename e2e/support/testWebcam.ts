@@ -1,5 +1,5 @@
 /** Runs in the page before the app. Replaces the webcam with a canvas that `window.testWebcam` controls. */
-export function installTestWebcam({ permission = 'granted', isFailing = false, imageUrl = null }) {
+export function installTestWebcam({ permission = 'granted', imageUrl = null }) {
   const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 640 });
   const context = canvas.getContext('2d');
   const tracks = [];
@@ -14,7 +14,7 @@ export function installTestWebcam({ permission = 'granted', isFailing = false, i
   };
   const webcam = {
     permission,
-    isFailing,
+    isFailing: false,
     isLive,
     /** Centres the image at its own size in a 3:4 frame that is large enough for it. */
     async showImage(url) {
