@@ -5,7 +5,8 @@ import { showSnackbar } from '@/store/messageStore';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
-let lastAction = { key: '', startedAt: -Infinity };
+/** A key can hold a secret, so it is kept only for the interval. */
+const recentKeys = new Set<string>();
 
 /** Runs `action`, which opens another app, once per double tap on `key`. If it rejects, offers `onCopy`. */
 export async function runExternalAction(
@@ -13,9 +14,9 @@ export async function runExternalAction(
   action: () => Promise<unknown>,
   onCopy: () => void,
 ): Promise<void> {
-  const startedAt = performance.now();
-  if (key === lastAction.key && startedAt - lastAction.startedAt < DOUBLE_TAP_INTERVAL_MS) return;
-  lastAction = { key, startedAt };
+  if (recentKeys.has(key)) return;
+  recentKeys.add(key);
+  setTimeout(() => recentKeys.delete(key), DOUBLE_TAP_INTERVAL_MS);
   try {
     await runWithSystemUi(action);
   } catch {

@@ -94,5 +94,5 @@ export async function runPayloadAction(
   onCopy: () => void,
 ): Promise<void> {
   if (payload.type === 'text') onCopy();
-  else await runExternalAction(payload.type, () => openPayload(services, payload), onCopy);
+  else await runExternalAction(JSON.stringify(payload), () => openPayload(services, payload), onCopy);
 }

@@ -70,6 +70,11 @@ test('a product opens one web search for a double tap', async () => {
   expect(openURL.mock.calls).toEqual([['https://duckduckgo.com/?q=96385074']]);
 });
 
+test('two different links in quick succession both open', async () => {
+  await Promise.all([runAction('https://a.example'), runAction('https://b.example')]);
+  expect(openURL.mock.calls).toEqual([['https://a.example'], ['https://b.example']]);
+});
+
 test('when no app takes an action, the user is told and offered Copy', async () => {
   openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
   await runAction('upi://pay?pa=shop@upi');
